@@ -28,7 +28,7 @@ export const createTask: Command<'task.create'> = {
       needsParent: false,
       rejectReason: null,
       creatorId: context.actor.id,
-      createdAt: context.now,
+      createdAt: context.tappedAt,
       paidAt: null,
       deletedAt: null,
       settledAt: null,
