@@ -15,7 +15,7 @@ import { refreshLogin, wipe } from '../auth/login';
 import type { Login, Queued } from '../state';
 import { LOGIN, memberKeys } from '../storage/keys';
 import type { Local } from '../storage/local';
-import { takeReply, takeResults } from './take-reply';
+import { agedOut, takeReply, takeResults } from './take-reply';
 
 export type Progress = Result<'caught_up' | 'more_to_do'>;
 
@@ -63,7 +63,7 @@ async function recover(
 
 /** One round trip: queued commands go up, and their results and the changed rows come down. */
 export async function exchange(local: Local, api: Api): Promise<Progress> {
-  const { login, cursor, queue, serverUrl } = local.store.getState();
+  const { login, cursor, confirmed, queue, serverUrl } = local.store.getState();
   if (serverUrl === null) return ok('caught_up');
   if (!login?.account.memberId) {
     const refreshed = await refreshLogin(local, api);
@@ -84,7 +84,8 @@ export async function exchange(local: Local, api: Api): Promise<Progress> {
   const reply = answer.value;
   const clockOffsetMs = reply.now - local.device.now();
   const hasClockMoved = Math.abs(clockOffsetMs - local.store.getState().clockOffsetMs) > MINUTE_MS;
-  if (reply.cursor === cursor && commands.length === 0 && !hasClockMoved) return ok('caught_up');
+  const isIdle = reply.cursor === cursor && commands.length === 0 && !hasClockMoved;
+  if (isIdle && agedOut(confirmed, reply.now).length === 0) return ok('caught_up');
 
   const isSaved = await local.save((state) => ({
     ...takeReply(state, reply, clockOffsetMs),

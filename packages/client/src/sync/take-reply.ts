@@ -15,7 +15,7 @@ import type { State } from '../state';
 import { memberKeys } from '../storage/keys';
 import type { Save } from '../storage/local';
 
-function agedOut(rows: Rows, now: number): TableRow[] {
+export function agedOut(rows: Rows, now: number): TableRow[] {
   return SYNCED_TABLES.flatMap((table) =>
     Object.values<Row>(rows[table])
       .filter((row) => !isInWindow(table, row, now))

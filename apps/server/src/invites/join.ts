@@ -1,0 +1,50 @@
+import { currentMember, joinHousehold, type Id, type JoinRequest } from '@family-chores/core';
+import { randomUUID } from 'node:crypto';
+import type { Caller } from '../auth/caller';
+import { insertSession } from '../auth/sessions';
+import { findOrAddUser, lockUserWithoutHousehold } from '../auth/users';
+import { Refused } from '../http/refused';
+import type { Services } from '../services';
+import { transact } from '../sync/transact';
+import { findInvite, type StoredInvite } from './invites';
+
+/** Joins the caller, or with no caller a new user who needs no email. Gives the session's id. */
+export function join(
+  services: Services,
+  caller: Caller | null,
+  { householdId, usedBy }: StoredInvite,
+  request: JoinRequest,
+): Promise<Id> {
+  const { identity } = services;
+  return transact(services, async ({ trx, now, open }) => {
+    const sessionFor = async (userId: Id): Promise<Id> =>
+      caller?.userId === userId
+        ? caller.sessionId
+        : insertSession(trx, { userId, mayStartHousehold: false }, request, now);
+
+    if (caller?.userId && usedBy === null) await lockUserWithoutHousehold(trx, caller.userId);
+    const household = await open(householdId);
+    // Read again under the household's lock: of two racing joins, only the first finds it unused.
+    const invite = await findInvite(trx, identity, request, now);
+
+    if (invite.usedBy !== null) {
+      const winnerId = currentMember(household.rows, invite.usedBy)?.userId;
+      if (!winnerId) throw new Refused('invite_invalid');
+      return sessionFor(winnerId);
+    }
+
+    const userId = caller?.userId ?? (await findOrAddUser(trx, null, now));
+    const newcomer = { userId, role: invite.role, name: request.name, avatar: request.avatar };
+    const joined = joinHousehold(household.rows, newcomer, { now, newId: () => randomUUID() });
+    household.applyOrRefuse(joined);
+    await trx
+      .updateTable('invites')
+      .set({
+        usedBy: joined.changes.members?.[0]?.id,
+        secretHash: identity.hash('join secret', request.secret),
+      })
+      .where('id', '=', invite.id)
+      .execute();
+    return sessionFor(userId);
+  });
+}
