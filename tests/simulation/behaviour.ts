@@ -32,14 +32,22 @@ export function chooseIntent(client: Client, random: Random): Intent | undefined
   if (me.role === 'parent' && (roll < 18 || !task)) {
     const assigneeId = random.chance(0.15) ? null : member.id;
     const reward = member.role === 'child' ? rewardMinor : 0;
-    return { type: 'task.create', args: { ...newTask('Chore', assigneeId, reward), notes: random.id() } };
+    return {
+      type: 'task.create',
+      args: { ...newTask('Chore', assigneeId, reward), notes: random.id() },
+    };
   }
   if (me.role === 'parent' && roll < 34) {
     const owed = members.map(({ id }) => ({ id, lines: unpaidLines(rows, id) }));
     const child = random.pick(owed.filter(({ lines }) => lines.length > 0));
     if (child) {
       const offBy = random.pick([0, 0, 0, -25, 100])!;
-      return markPaidIntent(child.id, child.lines, 'USD', Math.max(0, totalMinor(child.lines) + offBy));
+      return markPaidIntent(
+        child.id,
+        child.lines,
+        'USD',
+        Math.max(0, totalMinor(child.lines) + offBy),
+      );
     }
   }
   if (me.role === 'parent' && roll < 37) {
@@ -51,7 +59,11 @@ export function chooseIntent(client: Client, random: Random): Intent | undefined
   }
   if (!task) return undefined;
   if (me.role === 'parent' && roll < 50) {
-    const changes = random.pick([{ title: `Chore ${roll}` }, { rewardMinor }, { assigneeId: member.id }])!;
+    const changes = random.pick([
+      { title: `Chore ${roll}` },
+      { rewardMinor },
+      { assigneeId: member.id },
+    ])!;
     return random.chance(0.3)
       ? { type: 'task.changeReward', args: { ...seenWork(task), toMinor: rewardMinor } }
       : { type: 'task.edit', args: { taskId: task.id, changes, currency: 'USD' } };

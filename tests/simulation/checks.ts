@@ -30,12 +30,21 @@ const TRACES: Partial<Record<CommandType, string>> = {
   'task.remind': 'reminded',
 };
 
-export async function checkExactlyOnce(server: TestServer, householdId: string, phones: Phone[], witness: Witness) {
+export async function checkExactlyOnce(
+  server: TestServer,
+  householdId: string,
+  phones: Phone[],
+  witness: Witness,
+) {
   const { db } = server.database;
   const accepted: CommandType[] = [];
   for (const phone of phones) {
     const wasWiped = selectMemberId(phone.clients[0]!.store.getState()) === null;
-    const receipts = await db.selectFrom('receipts').selectAll().where('householdId', '=', householdId).execute();
+    const receipts = await db
+      .selectFrom('receipts')
+      .selectAll()
+      .where('householdId', '=', householdId)
+      .execute();
     for (const { id, type } of phone.queued) {
       const result = witness.results.get(id) ?? receipts.find(({ commandId }) => commandId === id);
       if (result?.refusal === null) accepted.push(type);
@@ -57,7 +66,11 @@ export async function checkExactlyOnce(server: TestServer, householdId: string, 
     const traces = events.filter((event) => event.kind === kind).length;
     assert.equal(traces, count(type as CommandType), `${type} was not applied exactly once`);
   }
-  const payouts = await db.selectFrom('payouts').select('id').where('householdId', '=', householdId).execute();
+  const payouts = await db
+    .selectFrom('payouts')
+    .select('id')
+    .where('householdId', '=', householdId)
+    .execute();
   assert.equal(payouts.length, count('payout.markPaid'), 'A payout was not made exactly once');
   return { accepted: accepted.length, payouts: payouts.length };
 }
@@ -65,9 +78,21 @@ export async function checkExactlyOnce(server: TestServer, householdId: string, 
 /** For each member, all that was earned equals all that was handed over plus what Pay Day shows. */
 export async function checkMoney(server: TestServer, householdId: string, phones: Phone[]) {
   const { db } = server.database;
-  const tasks = await db.selectFrom('tasks').selectAll().where('householdId', '=', householdId).execute();
-  const payouts = await db.selectFrom('payouts').selectAll().where('householdId', '=', householdId).execute();
-  const lines = await db.selectFrom('payoutLines').selectAll().where('householdId', '=', householdId).execute();
+  const tasks = await db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('householdId', '=', householdId)
+    .execute();
+  const payouts = await db
+    .selectFrom('payouts')
+    .selectAll()
+    .where('householdId', '=', householdId)
+    .execute();
+  const lines = await db
+    .selectFrom('payoutLines')
+    .selectAll()
+    .where('householdId', '=', householdId)
+    .execute();
   const states = phones.map((phone) => phone.clients[0]!.store.getState());
   const parentsView = states.find((state) => {
     return state.confirmed.members[selectMemberId(state) ?? '']?.role === 'parent';
@@ -84,6 +109,9 @@ export async function checkMoney(server: TestServer, householdId: string, phones
     assert.equal(paid + shown, earned, `${name}'s money does not add up`);
   }
   for (const payout of payouts) {
-    assert.equal(totalMinor(lines.filter(({ payoutId }) => payoutId === payout.id)), payout.totalMinor);
+    assert.equal(
+      totalMinor(lines.filter(({ payoutId }) => payoutId === payout.id)),
+      payout.totalMinor,
+    );
   }
 }

@@ -12,7 +12,8 @@ export function memoryRecords(records = new Map<string, string>()): () => Record
           .sort()
           .map((key) => [key, records.get(key)!]),
       async write({ expect = {}, clear = [], remove = [], put = [] }) {
-        const holds = ([key, value]: [string, string | null]) => (records.get(key) ?? null) === value;
+        const holds = ([key, value]: [string, string | null]) =>
+          (records.get(key) ?? null) === value;
         if (!Object.entries(expect).every(holds)) return false;
         for (const key of [...clear.flatMap(keysUnder), ...remove]) records.delete(key);
         for (const [key, value] of put) records.set(key, value);

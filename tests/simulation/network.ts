@@ -14,12 +14,18 @@ export type Network = ReturnType<typeof createNetwork>;
 export const rest = nextTurn;
 
 /** Holds every request until the run decides its fate, then makes it over real HTTP. */
-export function createNetwork(random: Random, onExchange: (message: Message, body: any) => Promise<void>) {
+export function createNetwork(
+  random: Random,
+  onExchange: (message: Message, body: any) => Promise<void>,
+) {
   const steps: { run: (isFaulty: boolean) => Promise<void> }[] = [];
 
   async function reachServer(message: Message) {
     const { signal: _ignored, ...request } = message.request;
-    const response = await fetch(message.url, { ...request, headers: { ...request.headers, connection: 'close' } });
+    const response = await fetch(message.url, {
+      ...request,
+      headers: { ...request.headers, connection: 'close' },
+    });
     const body: unknown = await response.json();
     await onExchange(message, body);
     return { status: response.status, body };
@@ -32,7 +38,8 @@ export function createNetwork(random: Random, onExchange: (message: Message, bod
         if (isFaulty && random.chance(0.1)) {
           lose();
           // The device has given up on it, yet it may still arrive, long after later ones.
-          if (random.chance(0.5)) steps.push({ run: async () => void (await reachServer(message)) });
+          if (random.chance(0.5))
+            steps.push({ run: async () => void (await reachServer(message)) });
           return;
         }
         if (isFaulty && random.chance(0.1)) await reachServer(message);

@@ -29,7 +29,8 @@ async function moveIn({ server, network, phones }: World, email: string) {
   }
   await rest();
   const [sam, samsTablet, ...others] = phones.map((phone) => phone.clients[0]!);
-  for (const client of [sam!, samsTablet!, ...others]) await succeed(client.chooseServer(server.url));
+  for (const client of [sam!, samsTablet!, ...others])
+    await succeed(client.chooseServer(server.url));
   for (const client of [sam!, samsTablet!]) {
     await succeed(client.requestCode(email));
     await succeed(client.verifyCode(email, server.codeFor(email)));
@@ -83,7 +84,11 @@ export interface Sabotage {
 }
 
 /** One household's faulty few weeks. It throws if any promise of the sync design is broken. */
-export async function runSeed(seed: number, database: TestServer['database'], sabotage: Sabotage = {}) {
+export async function runSeed(
+  seed: number,
+  database: TestServer['database'],
+  sabotage: Sabotage = {},
+) {
   const random = seededRandom(String(seed));
   // Runs may share a database, and each begins after the last one's throttles have lapsed.
   const server = await startTestServer({ database, now: () => START + seed * DAY_MS });
@@ -96,9 +101,14 @@ export async function runSeed(seed: number, database: TestServer['database'], sa
     await sabotage.afterEachRequest?.(server);
   });
   const surroundings = { network, random, now: () => server.services.now() };
-  const phones = Object.entries({ Sam: 1, "Sam's tablet": 1, Alex: 1, Maya: 2, Leo: 1, Pip: 1 }).map(
-    ([name, windows]) => createPhone(name, windows, surroundings),
-  );
+  const phones = Object.entries({
+    Sam: 1,
+    "Sam's tablet": 1,
+    Alex: 1,
+    Maya: 2,
+    Leo: 1,
+    Pip: 1,
+  }).map(([name, windows]) => createPhone(name, windows, surroundings));
   const world = { server, network, random, phones };
 
   try {

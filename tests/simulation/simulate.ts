@@ -14,7 +14,7 @@ if (!Number.isInteger(first) || !Number.isInteger(count) || count < 1) {
 }
 
 const totals = { accepted: 0, refused: 0, payouts: 0 };
-for (let done = 0; done < count; ) {
+for (let done = 0; done < count;) {
   const database = await openTestDatabase();
   const until = Math.min(count, done + SEEDS_PER_DATABASE);
   for (; done < until; done += 1) {

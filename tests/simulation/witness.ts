@@ -14,7 +14,11 @@ export function createWitness(roleOf: (memberId: string) => Promise<Role>) {
     async watch({ url, request }: Message, reply: SyncReply) {
       if (!url.endsWith('/sync') || !reply.rows) return;
       for (const result of reply.results) {
-        assert.deepEqual(result, results.get(result.id) ?? result, 'A resend got a different result');
+        assert.deepEqual(
+          result,
+          results.get(result.id) ?? result,
+          'A resend got a different result',
+        );
         results.set(result.id, result);
       }
 

@@ -11,8 +11,10 @@ import type { Services } from './services';
 import { createLive } from './sync/live';
 import { serveWebApp } from './web/serve-web-app';
 
-export interface ServerOptions
-  extends Pick<Services, 'mail' | 'now' | 'log' | 'publicUrl' | 'lanAddress' | 'openSignUp'> {
+export interface ServerOptions extends Pick<
+  Services,
+  'mail' | 'now' | 'log' | 'publicUrl' | 'lanAddress' | 'openSignUp'
+> {
   database: Database;
   push: PushSender;
   host: string;
@@ -38,7 +40,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const outbox = startOutbox(db, { push: (job) => sendPush(db, push, job) }, now, log);
   const services = { ...settings, db, identity, live, outbox };
   const housekeeping = setInterval(() => {
-    keepHouse(db, now()).catch((error: unknown) => log.warn(`Housekeeping failed: ${String(error)}`));
+    keepHouse(db, now()).catch((error: unknown) =>
+      log.warn(`Housekeeping failed: ${String(error)}`),
+    );
   }, HOUSEKEEPING_MS);
   const app = await buildApp(services);
 

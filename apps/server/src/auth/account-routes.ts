@@ -15,13 +15,22 @@ export function accountRoutes(app: Router, services: Services): void {
     { schema: { summary: 'Who the caller is, if anyone', response: { 200: accountReply } } },
     async (request) => {
       const caller = await findCaller(request, services);
-      return { serverId: services.identity.serverId, account: caller && accountOf(caller, services) };
+      return {
+        serverId: services.identity.serverId,
+        account: caller && accountOf(caller, services),
+      };
     },
   );
 
   app.delete(
     '/account',
-    { schema: { summary: "Delete the caller's account", body: deleteAccountRequest, response: { 200: emptyReply } } },
+    {
+      schema: {
+        summary: "Delete the caller's account",
+        body: deleteAccountRequest,
+        response: { 200: emptyReply },
+      },
+    },
     async (request) => {
       await deleteAccount(services, await requireUser(request, services), request.body.name);
       return {};
@@ -44,7 +53,13 @@ export function accountRoutes(app: Router, services: Services): void {
 
   app.delete(
     '/sessions/:sessionId',
-    { schema: { summary: "Sign out one of the caller's devices", params: z.object({ sessionId: id }), response: { 200: emptyReply } } },
+    {
+      schema: {
+        summary: "Sign out one of the caller's devices",
+        params: z.object({ sessionId: id }),
+        response: { 200: emptyReply },
+      },
+    },
     async (request) => {
       const { userId } = await requireUser(request, services);
       const session = await liveSessions

@@ -32,7 +32,8 @@ type Needs = Pick<Services, 'db' | 'identity' | 'now'>;
 
 async function sessionIdOf(request: FastifyRequest, identity: Identity): Promise<Id | undefined> {
   const token =
-    request.headers.authorization?.replace(/^Bearer /i, '') ?? request.cookies[cookieName(identity)];
+    request.headers.authorization?.replace(/^Bearer /i, '') ??
+    request.cookies[cookieName(identity)];
   if (token === undefined) return undefined;
   const verifying = jwtVerify(token, identity.signingKey, { algorithms: ['HS256'] });
   return verifying.then(

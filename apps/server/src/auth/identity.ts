@@ -16,7 +16,10 @@ export async function loadIdentity(db: Db): Promise<Identity> {
     .values({ isOnly: true, serverId: randomUUID(), secret: randomBytes(32).toString('base64url') })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  const { serverId, secret } = await db.selectFrom('identity').selectAll().executeTakeFirstOrThrow();
+  const { serverId, secret } = await db
+    .selectFrom('identity')
+    .selectAll()
+    .executeTakeFirstOrThrow();
 
   const hash = (purpose: string, text: string): string =>
     createHmac('sha256', secret).update(`${purpose}\n${text}`).digest('base64url');

@@ -17,7 +17,9 @@ export function signInRoutes(app: Router, services: Services): void {
 
   app.post(
     '/auth/email',
-    { schema: { summary: 'Send a sign-in code', body: emailRequest, response: { 200: emailReply } } },
+    {
+      schema: { summary: 'Send a sign-in code', body: emailRequest, response: { 200: emailReply } },
+    },
     async ({ body, ip }) => {
       await sendCode(services, cleanAddress(body.email), ip);
       return { delivery: mail.delivery };
@@ -26,7 +28,13 @@ export function signInRoutes(app: Router, services: Services): void {
 
   app.post(
     '/auth/verify',
-    { schema: { summary: 'Trade a code for a session', body: verifyRequest, response: { 200: accountReply } } },
+    {
+      schema: {
+        summary: 'Trade a code for a session',
+        body: verifyRequest,
+        response: { 200: accountReply },
+      },
+    },
     async ({ body }, reply) => {
       const email = cleanAddress(body.email);
       await useCode(services, email, body.code);
@@ -40,11 +48,18 @@ export function signInRoutes(app: Router, services: Services): void {
 
   app.post(
     '/auth/sign-out',
-    { schema: { summary: "Revoke the caller's session", body: signOutRequest, response: { 200: emptyReply } } },
+    {
+      schema: {
+        summary: "Revoke the caller's session",
+        body: signOutRequest,
+        response: { 200: emptyReply },
+      },
+    },
     async (request) => {
       // A sign-out that waited offline names its session, and so cannot end a newer one.
       const caller = await findCaller(request, services);
-      if (caller?.sessionId === request.body.sessionId) await revokeSession(services, caller.sessionId);
+      if (caller?.sessionId === request.body.sessionId)
+        await revokeSession(services, caller.sessionId);
       return {};
     },
   );

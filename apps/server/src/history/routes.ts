@@ -13,7 +13,13 @@ const PAGE_SIZE = 50;
 export function historyRoutes(app: Router, services: Services): void {
   app.get(
     '/history',
-    { schema: { summary: 'All tasks, a page at a time', querystring: historyQuery, response: { 200: historyPage } } },
+    {
+      schema: {
+        summary: 'All tasks, a page at a time',
+        querystring: historyQuery,
+        response: { 200: historyPage },
+      },
+    },
     async (request) => {
       const { household } = await requireHousehold(request, services);
       const found = await searchTasks(services.db, household.id, request.query, PAGE_SIZE + 1);
@@ -27,7 +33,13 @@ export function historyRoutes(app: Router, services: Services): void {
 
   app.get(
     '/history/:taskId',
-    { schema: { summary: 'One task and its timeline', params: z.object({ taskId: id }), response: { 200: taskStory } } },
+    {
+      schema: {
+        summary: 'One task and its timeline',
+        params: z.object({ taskId: id }),
+        response: { 200: taskStory },
+      },
+    },
     async (request) => {
       const { taskId } = request.params;
       const { household } = await requireHousehold(request, services);

@@ -52,6 +52,9 @@ export async function searchTasks(
   }
 
   const matching = selectRows('tasks', householdId, sql.join(conditions, sql` and `));
-  const { rows } = await sql<Task>`${matching} order by created_at desc, id desc limit ${sql.lit(limit)}`.execute(db);
+  const { rows } =
+    await sql<Task>`${matching} order by created_at desc, id desc limit ${sql.lit(limit)}`.execute(
+      db,
+    );
   return rows;
 }

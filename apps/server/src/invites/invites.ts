@@ -49,7 +49,14 @@ export function createInvite(
     const codeHash = services.identity.hash('invite', code);
     await trx
       .insertInto('invites')
-      .values({ id, householdId, codeHash, role, createdBy: creator.id, expiresAt: now + LIFETIME_MS })
+      .values({
+        id,
+        householdId,
+        codeHash,
+        role,
+        createdBy: creator.id,
+        expiresAt: now + LIFETIME_MS,
+      })
       .execute();
     return { id, role, code, expiresInMs: LIFETIME_MS };
   });

@@ -20,14 +20,27 @@ const GUESSES_FROM_NETWORK = { name: 'invite guesses', tries: 10, windowMs: 10 *
 
 export function inviteRoutes(app: Router, services: Services): void {
   const { db, identity, now } = services;
-  const guessInvite = (ip: string, typed: { code: string; secret: string }): Promise<StoredInvite> =>
+  const guessInvite = (
+    ip: string,
+    typed: { code: string; secret: string },
+  ): Promise<StoredInvite> =>
     guess(services, GUESSES_FROM_NETWORK, ip, () => findInvite(db, identity, typed, now()));
 
   app.post(
     '/invites',
-    { schema: { summary: 'Make an invite (parents)', body: inviteRequest, response: { 200: invite } } },
+    {
+      schema: {
+        summary: 'Make an invite (parents)',
+        body: inviteRequest,
+        response: { 200: invite },
+      },
+    },
     async (request) => {
-      const made = await createInvite(services, await requireHousehold(request, services), request.body);
+      const made = await createInvite(
+        services,
+        await requireHousehold(request, services),
+        request.body,
+      );
       const serverUrl = reachableUrl(request, services);
       return { ...made, link: serverUrl && inviteLink(serverUrl, made.code) };
     },
@@ -35,7 +48,13 @@ export function inviteRoutes(app: Router, services: Services): void {
 
   app.post(
     '/invites/preview',
-    { schema: { summary: 'See what a code would join', body: invitePreviewRequest, response: { 200: invitePreview } } },
+    {
+      schema: {
+        summary: 'See what a code would join',
+        body: invitePreviewRequest,
+        response: { 200: invitePreview },
+      },
+    },
     async ({ ip, body }) => {
       const { householdId, role } = await guessInvite(ip, body);
       const { name } = await db
@@ -49,7 +68,13 @@ export function inviteRoutes(app: Router, services: Services): void {
 
   app.post(
     '/invites/join',
-    { schema: { summary: 'Join, with or without a session', body: joinRequest, response: { 200: accountReply } } },
+    {
+      schema: {
+        summary: 'Join, with or without a session',
+        body: joinRequest,
+        response: { 200: accountReply },
+      },
+    },
     async (request, reply) => {
       const { ip, body } = request;
       const found = await guessInvite(ip, body);

@@ -14,7 +14,10 @@ export async function sendPush(db: Db, sender: PushSender, job: Job): Promise<vo
   if (!first || !member || !isVisible('notifications', first, member)) return;
   if (member.mutedKinds.includes(first.kind)) return;
 
-  const words = describeBurst([first, ...others], { locale: 'en', nameOf: (id) => nameOf(rows, id) });
+  const words = describeBurst([first, ...others], {
+    locale: 'en',
+    nameOf: (id) => nameOf(rows, id),
+  });
   const taskId = others.length === 0 ? first.taskId : null;
   const sessions = await db
     .selectFrom('sessions')

@@ -20,7 +20,11 @@ export function createBatcher(services: Door & Pick<Services, 'log'>): Submit {
   const waitingByHousehold = new Map<Id, Waiting[]>();
 
   /** A command that fails by itself, and not for a passing reason, is a bug and is set aside. */
-  async function runAlone(householdId: Id, sender: Submission, attempt: Attempt): Promise<CommandResult[]> {
+  async function runAlone(
+    householdId: Id,
+    sender: Submission,
+    attempt: Attempt,
+  ): Promise<CommandResult[]> {
     const run = async (only: Attempt): Promise<CommandResult[]> =>
       (await runBatch(services, householdId, [{ ...sender, attempts: [only] }])).flat();
     try {

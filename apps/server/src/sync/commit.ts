@@ -38,7 +38,9 @@ function changedRows({ before, after }: Pending): TableRow[] {
 /** Members who left or changed role. */
 function evictedMemberIds({ before, after }: Pending): Id[] {
   return currentMembers(before)
-    .filter(({ id, role }) => after.members[id]?.role !== role || after.members[id].removedAt !== null)
+    .filter(
+      ({ id, role }) => after.members[id]?.role !== role || after.members[id].removedAt !== null,
+    )
     .map(({ id }) => id);
 }
 
@@ -47,7 +49,10 @@ function hidesARow({ before }: Pending, changed: TableRow[]): boolean {
   const viewers = [...currentMembers(before), NOBODY];
   return changed.some(({ table, row }) => {
     const old = before[table][row.id];
-    return old && viewers.some((viewer) => isVisible(table, old, viewer) && !isVisible(table, row, viewer));
+    return (
+      old &&
+      viewers.some((viewer) => isVisible(table, old, viewer) && !isVisible(table, row, viewer))
+    );
   });
 }
 
@@ -80,9 +85,15 @@ export async function commit(
   const evicted = evictedMemberIds(pending);
   const needsReset = evicted.length > 0 || hidesARow(pending, changed);
   const token = randomBytes(9).toString('base64url');
-  const newHead = { version, token, resetVersion: needsReset ? version : (head?.resetVersion ?? 0) };
+  const newHead = {
+    version,
+    token,
+    resetVersion: needsReset ? version : (head?.resetVersion ?? 0),
+  };
   await trx
-    .with('logged', (db) => db.insertInto('commits').values({ householdId, version, token, committedAt: now }))
+    .with('logged', (db) =>
+      db.insertInto('commits').values({ householdId, version, token, committedAt: now }),
+    )
     .insertInto('heads')
     .values({ householdId, ...newHead })
     .onConflict((conflict) => conflict.column('householdId').doUpdateSet(newHead))
@@ -90,5 +101,8 @@ export async function commit(
 
   const fresh = (changes.notifications ?? []).filter(({ id }) => !before.notifications[id]);
   await queuePushes(trx, householdId, fresh, now);
-  return { news: { household: { id: householdId, version }, evicted }, hasPushes: fresh.length > 0 };
+  return {
+    news: { household: { id: householdId, version }, evicted },
+    hasPushes: fresh.length > 0,
+  };
 }

@@ -39,7 +39,9 @@ export function createLive(database: Database, log: Logger): Live {
 
   function deliver({ household, evicted }: News): void {
     for (const connection of household ? (byHousehold.get(household.id) ?? []) : everyone()) {
-      const isEvicted = evicted.some((id) => id === connection.sessionId || id === connection.memberId);
+      const isEvicted = evicted.some(
+        (id) => id === connection.sessionId || id === connection.memberId,
+      );
       if (isEvicted) connection.socket.close();
       else if (household) tell(connection, household.version);
     }

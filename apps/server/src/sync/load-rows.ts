@@ -24,14 +24,18 @@ export async function loadRows(db: Db, householdId: Id, needs: Need[]): Promise<
   const idsByTable = new Map<TableName, Id[]>();
   const searches = new Map<string, [TableName, Condition]>();
   for (const need of needs) {
-    if ('ids' in need) idsByTable.set(need.table, [...(idsByTable.get(need.table) ?? []), ...need.ids]);
+    if ('ids' in need)
+      idsByTable.set(need.table, [...(idsByTable.get(need.table) ?? []), ...need.ids]);
     else searches.set(JSON.stringify(need), [need.table, matching(need.where)]);
   }
 
   const byId: [TableName, Condition][] = [
     ['households', sql`true`],
     ['members', sql`true`],
-    ...[...idsByTable].map(([table, ids]): [TableName, Condition] => [table, sql`id = any(${ids})`]),
+    ...[...idsByTable].map(([table, ids]): [TableName, Condition] => [
+      table,
+      sql`id = any(${ids})`,
+    ]),
   ];
   const found: Changes[] = [];
   for (const conditions of [byId, ...[...searches.values()].map((search) => [search])]) {

@@ -40,7 +40,11 @@ function followsOn({ version, token }: Commit): Condition {
 }
 
 /** One statement, so the rows, the cursor and the reader's role are all of the same moment. */
-async function read(db: Db, { householdId, memberId, now }: Reader, since: Commit | null): Promise<Read | null> {
+async function read(
+  db: Db,
+  { householdId, memberId, now }: Reader,
+  since: Commit | null,
+): Promise<Read | null> {
   const conditions = SYNCED_TABLES.map((table): [TableName, Condition] => [
     table,
     since ? sql`version > ${since.version}` : inWindow(table, now),
@@ -61,14 +65,18 @@ async function read(db: Db, { householdId, memberId, now }: Reader, since: Commi
   if (!found) return null;
 
   if (memberId !== null && found.role === null) throw new Refused('removed');
-  const viewer = memberId !== null && found.role !== null ? { id: memberId, role: found.role } : NOBODY;
-  const visible = listChanges(found.changes).filter(({ table, row }) => isVisible(table, row, viewer));
+  const viewer =
+    memberId !== null && found.role !== null ? { id: memberId, role: found.role } : NOBODY;
+  const visible = listChanges(found.changes).filter(({ table, row }) =>
+    isVisible(table, row, viewer),
+  );
   return { cursor: toCursor(found), isSnapshot: since === null, rows: groupChanges(visible) };
 }
 
 /** What changed after the cursor, or, if that will not do, the whole working set. */
 export async function readChanges(db: Db, reader: Reader, cursor: Cursor | null): Promise<Read> {
-  const changes = (cursor && (await read(db, reader, fromCursor(cursor)))) || (await read(db, reader, null));
+  const changes =
+    (cursor && (await read(db, reader, fromCursor(cursor)))) || (await read(db, reader, null));
   if (!changes) throw new Refused('removed');
   return changes;
 }

@@ -18,7 +18,10 @@ export async function loadReceipts(trx: Db, householdId: Id, commandIds: Id[]): 
     .where(sql<boolean>`command_id = any(${commandIds})`)
     .execute();
   const results = new Map<string, CommandResult>(
-    stored.map(({ actorId, commandId, refusal }) => [actorId + commandId, { id: commandId, refusal }]),
+    stored.map(({ actorId, commandId, refusal }) => [
+      actorId + commandId,
+      { id: commandId, refusal },
+    ]),
   );
   const added: object[] = [];
 
@@ -26,7 +29,12 @@ export async function loadReceipts(trx: Db, householdId: Id, commandIds: Id[]): 
     find: (actorId, commandId) => results.get(actorId + commandId),
     add(actorId, result) {
       results.set(actorId + result.id, result);
-      added.push({ household_id: householdId, actor_id: actorId, command_id: result.id, refusal: result.refusal });
+      added.push({
+        household_id: householdId,
+        actor_id: actorId,
+        command_id: result.id,
+        refusal: result.refusal,
+      });
     },
     async save() {
       if (added.length === 0) return;

@@ -36,10 +36,15 @@ export function syncRoutes(app: Router, services: Services): void {
   app.post(
     '/sync',
     {
-      schema: { summary: 'Send commands and fetch changes', body: syncRequest, response: { 200: syncReply } },
+      schema: {
+        summary: 'Send commands and fetch changes',
+        body: syncRequest,
+        response: { 200: syncReply },
+      },
       // Before the shape is checked, since the shape is what protocols differ in.
       preValidation(request, _reply, next) {
-        const { protocol = PROTOCOL } = z.object({ protocol: z.int() }).safeParse(request.body).data ?? {};
+        const { protocol = PROTOCOL } =
+          z.object({ protocol: z.int() }).safeParse(request.body).data ?? {};
         if (protocol === PROTOCOL) return next();
         next(new Refused(protocol < PROTOCOL ? 'update_app' : 'update_server'));
       },
@@ -55,8 +60,13 @@ export function syncRoutes(app: Router, services: Services): void {
       }
 
       const attempts = commands.map(toAttempt);
-      const results = attempts.length > 0 ? await submit(household.id, { sessionId, memberId, attempts }) : [];
-      const changes = await readChanges(db, { householdId: household.id, memberId, now: now() }, cursor);
+      const results =
+        attempts.length > 0 ? await submit(household.id, { sessionId, memberId, attempts }) : [];
+      const changes = await readChanges(
+        db,
+        { householdId: household.id, memberId, now: now() },
+        cursor,
+      );
       return { results, ...changes, now: now() };
     },
   );

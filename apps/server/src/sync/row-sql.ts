@@ -14,7 +14,10 @@ function snakeCase(name: string): string {
 function describeTable(table: TableName): Record<'name' | 'selected' | 'updated', string> & {
   columns: [field: string, column: string][];
 } {
-  const columns = Object.keys(rowSchemas[table].shape).map((field): [string, string] => [field, snakeCase(field)]);
+  const columns = Object.keys(rowSchemas[table].shape).map((field): [string, string] => [
+    field,
+    snakeCase(field),
+  ]);
   return {
     name: snakeCase(table),
     columns,
@@ -23,10 +26,9 @@ function describeTable(table: TableName): Record<'name' | 'selected' | 'updated'
   };
 }
 
-const SQL_NAMES = Object.fromEntries(TABLE_NAMES.map((table) => [table, describeTable(table)])) as Record<
-  TableName,
-  ReturnType<typeof describeTable>
->;
+const SQL_NAMES = Object.fromEntries(
+  TABLE_NAMES.map((table) => [table, describeTable(table)]),
+) as Record<TableName, ReturnType<typeof describeTable>>;
 
 /** A query for one household's rows, with just the fields that the rules know. */
 export function selectRows<Table extends TableName>(
@@ -65,5 +67,7 @@ export async function upsertRows(
   }));
   await sql`insert into ${sql.raw(name)}
     select * from jsonb_populate_recordset(null::${sql.raw(name)}, ${jsonb(records)})
-    on conflict (household_id, id) do update set version = excluded.version, ${sql.raw(updated)}`.execute(trx);
+    on conflict (household_id, id) do update set version = excluded.version, ${sql.raw(updated)}`.execute(
+    trx,
+  );
 }

@@ -32,7 +32,11 @@ export function runBatch(
 
   return transact(door, async ({ trx, now, open }) => {
     const household = await open(householdId, needs);
-    const receipts = await loadReceipts(trx, householdId, attempts.map(({ id }) => id));
+    const receipts = await loadReceipts(
+      trx,
+      householdId,
+      attempts.map(({ id }) => id),
+    );
     const liveSessions = await trx
       .selectFrom('sessions')
       .select('id')
@@ -48,7 +52,11 @@ export function runBatch(
       return { id: attempt.id, refusal: outcome.refusal };
     }
 
-    async function runOnce({ sessionId, memberId, attempts }: Submission): Promise<CommandResult[]> {
+    async function runOnce({
+      sessionId,
+      memberId,
+      attempts,
+    }: Submission): Promise<CommandResult[]> {
       if (!liveSessions.some(({ id }) => id === sessionId)) return [];
       const actorId = memberId ?? sessionId;
       const results: CommandResult[] = [];

@@ -67,10 +67,19 @@ export function command<Type extends CommandType>(
   return { id: randomUUID(), type, args, tappedAt: Date.now() };
 }
 
-export function personFrom(server: Pick<Server, 'url'>, { token = '', account }: AccountReply): Person {
+export function personFrom(
+  server: Pick<Server, 'url'>,
+  { token = '', account }: AccountReply,
+): Person {
   const memberId = account?.memberId ?? '';
   const sync: Person['sync'] = (request) =>
-    call(server, 'POST', '/sync', { protocol: PROTOCOL, memberId, cursor: null, commands: [], ...request }, token);
+    call(
+      server,
+      'POST',
+      '/sync',
+      { protocol: PROTOCOL, memberId, cursor: null, commands: [], ...request },
+      token,
+    );
   return {
     token,
     sessionId: account?.sessionId ?? '',
@@ -98,7 +107,9 @@ export const HOME = { name: 'Home', currency: 'USD', timeZone: 'America/New_York
 /** Signs in as NAME@example.com and starts a household. */
 export async function startHome(server: Server, displayName: string): Promise<Person> {
   const { token, ...user } = await signIn(server, `${displayName.toLowerCase()}@example.com`);
-  const started = succeeded(await user.call<AccountReply>('POST', '/households', { ...HOME, displayName }));
+  const started = succeeded(
+    await user.call<AccountReply>('POST', '/households', { ...HOME, displayName }),
+  );
   return personFrom(server, { ...started, token });
 }
 
@@ -106,13 +117,22 @@ export async function invite(parent: Person, role: Role): Promise<Invite> {
   return succeeded(await parent.call<Invite>('POST', '/invites', { role }));
 }
 
-export async function addMember(server: Server, parent: Person, name: string, role: Role): Promise<Person> {
+export async function addMember(
+  server: Server,
+  parent: Person,
+  name: string,
+  role: Role,
+): Promise<Person> {
   const { code } = await invite(parent, role);
   const request = { code, name, secret: randomUUID() };
   return personFrom(server, succeeded(await call(server, 'POST', '/invites/join', request)));
 }
 
-export function newTask(title: string, assigneeId: Id | null, rewardMinor = 0): Args<'task.create'> {
+export function newTask(
+  title: string,
+  assigneeId: Id | null,
+  rewardMinor = 0,
+): Args<'task.create'> {
   const blank = { notes: '', emoji: '⭐', dueDate: null, dueTime: null };
   return { ...blank, title, assigneeId, rewardMinor, currency: HOME.currency };
 }
@@ -130,7 +150,10 @@ export async function assign(
   rewardMinor = 0,
   extra: Partial<Args<'task.create'>> = {},
 ): Promise<Task> {
-  const refusal = await parent.send('task.create', { ...newTask(title, assignee.memberId, rewardMinor), ...extra });
+  const refusal = await parent.send('task.create', {
+    ...newTask(title, assignee.memberId, rewardMinor),
+    ...extra,
+  });
   if (refusal) throw new Error(`"${title}" was refused: ${refusal.code}`);
   return taskTitled(parent, title);
 }

@@ -24,7 +24,7 @@ export interface TestServer {
   stop: () => Promise<void>;
 }
 
-export type TestServerOptions = Partial<Omit<ServerOptions, 'mail' | 'host'>> & {
+export type TestServerOptions = Partial<Omit<ServerOptions, 'host'>> & {
   delivery?: MailSender['delivery'];
 };
 
@@ -40,7 +40,10 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const settings: ServerOptions = {
     database,
     push,
-    mail: { delivery, sendSignInCode: (email, code) => Promise.resolve(void codes.set(email, code)) },
+    mail: {
+      delivery,
+      sendSignInCode: (email, code) => Promise.resolve(void codes.set(email, code)),
+    },
     now: () => now() + advancedMs,
     log: pino({ level: 'warn' }, { write: (line) => logged.push(line) }),
     host: '127.0.0.1',
