@@ -1,5 +1,4 @@
-import { copyFile, mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
@@ -17,11 +16,6 @@ export async function buildWeb(folder: string): Promise<void> {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 
-  // The QR decoder would otherwise fetch this from a CDN.
-  const decoder = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
-  await mkdir(join(folder, 'decoder'));
-  await copyFile(decoder, join(folder, 'decoder/zxing_reader.wasm'));
-
   await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*.{html,js,css,png,svg,webmanifest}'],
@@ -36,6 +30,6 @@ export async function buildWeb(folder: string): Promise<void> {
   });
 
   const files = await readdir(folder, { recursive: true });
-  const compressible = files.filter((file) => /\.(html|js|css|svg|wasm)$/.test(file));
+  const compressible = files.filter((file) => /\.(html|js|css|svg)$/.test(file));
   await Promise.all(compressible.map((file) => precompress(join(folder, file))));
 }

@@ -4,3 +4,4 @@ export type { Page } from './history/history';
 export * from './selectors';
 export type { Farewell, Notice, State } from './state';
 export { describeNotice } from './sync/describe-notice';
+export * from './tasks/sections';

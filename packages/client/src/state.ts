@@ -46,6 +46,8 @@ export interface Stored extends Replica {
   serverUrl: string | null;
   login: Login | null;
   farewell: Farewell | null;
+  /** From a setup link, kept through signing in until the household is started. */
+  setupToken: string | null;
 }
 
 export interface State extends Stored {
@@ -67,6 +69,7 @@ const initialState: State = {
   serverUrl: null,
   login: null,
   farewell: null,
+  setupToken: null,
   isLoaded: false,
   trouble: null,
   awaitedIds: [],

@@ -44,7 +44,7 @@ test('a second process is refused the folder, and a killed one loses nothing', a
   });
   const link = await launch(['setup-link', ...serve.slice(1)]).ended;
   expect(link.out).toMatch(
-    new RegExp(`^http://localhost:${new URL(at.url).port}/welcome\\?setup=\\w{32}\n$`),
+    new RegExp(`^http://localhost:${new URL(at.url).port}/start\\?setup=\\w{32}\n$`),
   );
 
   first.child.kill('SIGKILL');
@@ -60,7 +60,7 @@ test('with a mail server and no household, the setup link is printed', async () 
   const mail = { SMTP_URL: 'smtp://127.0.0.1:1', MAIL_FROM: 'chores@example.org' };
   const { printed, ready } = launch(['serve', '--data-dir', scratchFolder()], mail);
   await ready();
-  expect(printed.out).toMatch(/\/welcome\?setup=\w{32}/);
+  expect(printed.out).toMatch(/\/start\?setup=\w{32}/);
 });
 
 test('a taken port gets one line', async () => {

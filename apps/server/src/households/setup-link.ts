@@ -19,7 +19,7 @@ export async function makeSetupPath(db: Db, now: Instant): Promise<string> {
   const token = randomBytes(16).toString('hex');
   const link = { tokenHash: hashOf(token), expiresAt: now + LIFETIME_MS };
   await db.insertInto('setupLinks').values(link).execute();
-  return `/welcome?setup=${token}`;
+  return `/start?setup=${token}`;
 }
 
 export async function useSetupToken(trx: Db, token: string, now: Instant): Promise<void> {

@@ -9,11 +9,12 @@ import type {
 import { describeDevice } from '../auth/login';
 import { enter } from '../auth/sign-in';
 import type { Parts } from '../parts';
-import { JOIN_SECRET } from '../storage/keys';
+import { JOIN_SECRET, SETUP_TOKEN } from '../storage/keys';
 import { readValue } from '../storage/read-stored';
 
 export interface Membership {
-  createHousehold: (household: NewHousehold, setupToken?: string) => Promise<Result>;
+  keepSetupToken: (token: string) => Promise<void>;
+  createHousehold: (household: NewHousehold) => Promise<Result>;
   createInvite: (request: InviteRequest) => Promise<Result<Invite>>;
   /** Says what a code would join, and uses nothing up. */
   previewInvite: (code: string) => Promise<Result<InvitePreview>>;
@@ -33,8 +34,21 @@ export function createMembership(parts: Parts): Membership {
   }
 
   return {
-    createHousehold: async (household, setupToken) =>
-      enter(parts, await api('POST', '/households', { ...household, setupToken })),
+    async keepSetupToken(setupToken) {
+      await local.save(() => ({ put: [[SETUP_TOKEN, setupToken]], state: { setupToken } }));
+    },
+
+    async createHousehold(household) {
+      const setupToken = local.store.getState().setupToken ?? undefined;
+      const started = await enter(
+        parts,
+        await api('POST', '/households', { ...household, setupToken }),
+      );
+      if (started.ok || started.refusal.code === 'setup_link_needed') {
+        await local.save(() => ({ remove: [SETUP_TOKEN], state: { setupToken: null } }));
+      }
+      return started;
+    },
 
     createInvite: (request) => api('POST', '/invites', request),
 

@@ -6,6 +6,7 @@ export const SERVER_URL = `${DEVICE}server-url`;
 export const LOGIN = `${DEVICE}login`;
 export const FAREWELL = `${DEVICE}farewell`;
 export const SESSION_TO_REVOKE = `${DEVICE}session-to-revoke`;
+export const SETUP_TOKEN = `${DEVICE}setup-token`;
 export const JOIN_SECRET = `${DEVICE}join-secret`;
 
 export interface MemberKeys {

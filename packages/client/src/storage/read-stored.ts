@@ -8,7 +8,7 @@ import {
 } from '@family-chores/core';
 import type { RecordStore } from '../device';
 import type { Farewell, Login, Notice, Queued, Replica, Stored } from '../state';
-import { DEVICE, FAREWELL, LOGIN, memberKeys, SERVER_URL } from './keys';
+import { DEVICE, FAREWELL, LOGIN, memberKeys, SERVER_URL, SETUP_TOKEN } from './keys';
 
 export type Records = [key: string, value: string][];
 
@@ -50,6 +50,7 @@ export async function readStored(store: RecordStore): Promise<Stored> {
   return {
     login,
     serverUrl: valuesUnder<string>(records, SERVER_URL)[0] ?? null,
+    setupToken: valuesUnder<string>(records, SETUP_TOKEN)[0] ?? null,
     farewell: valuesUnder<Farewell>(records, FAREWELL)[0] ?? null,
     ...(await readReplica(store, login)),
   };

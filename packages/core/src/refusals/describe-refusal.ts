@@ -28,6 +28,7 @@ const PLAIN: Record<PlainCode, [message: string, advice?: string]> = {
   task_changed: ['This task changed in the meantime', 'Have another look, then try again.'],
   assignee_fixed: ['This task has been done', 'Reopen it to give it to someone else.'],
   assignee_gone: ['That person is no longer in the household', 'Choose someone else.'],
+  assignee_missing: ['Choose who does it'],
   adult_reward: ['Only children earn rewards'],
   reward_needs_confirming: [
     'This task has been done, so its reward stands',

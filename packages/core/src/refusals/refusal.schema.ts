@@ -12,6 +12,7 @@ const plainCodes = z.enum([
   'task_changed',
   'assignee_fixed',
   'assignee_gone',
+  'assignee_missing',
   'adult_reward',
   'reward_needs_confirming',
   'time_without_date',

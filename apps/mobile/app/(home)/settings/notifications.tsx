@@ -1,0 +1,1 @@
+export { TogglesScreen as default } from '@/features/notifications/toggles-screen';

@@ -1,0 +1,1 @@
+export { FetchingScreen as default } from '@/features/households/fetching-screen';

@@ -1,0 +1,1 @@
+export { SetupLinkScreen as default } from '@/features/households/setup-link-screen';
