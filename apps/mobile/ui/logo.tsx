@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { Path, Rect, Svg } from 'react-native-svg';
 import { useTheme } from './theme';
 
 export function Logo({ size }: { size: number }): ReactNode {
