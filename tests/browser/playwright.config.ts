@@ -9,5 +9,9 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { launchOptions: launchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    launchOptions: launchOptions('--use-fake-device-for-media-stream', '--deny-permission-prompts'),
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

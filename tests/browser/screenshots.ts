@@ -2,7 +2,11 @@ import { openDemo, startTestServer } from '@family-chores/server/testing';
 import { chromium, type BrowserContextOptions, type Page } from '@playwright/test';
 import { launchOptions, PHONE, WEB_DIR } from './support/chromium';
 
-const server = await startTestServer({ webDir: WEB_DIR, extend: openDemo, lanAddress: () => '192.168.1.20' });
+const server = await startTestServer({
+  webDir: WEB_DIR,
+  extend: openDemo,
+  lanAddress: () => '192.168.1.20',
+});
 const browser = await chromium.launch(launchOptions());
 
 const VARIANTS: Record<string, BrowserContextOptions> = {
@@ -58,7 +62,13 @@ const parent: Tour = async (page, shoot) => {
   await shoot('pay-day');
   await press(page, 'Mark paid');
   await shoot('mark-paid');
-  for (const path of ['notifications', 'invite', 'settings/devices', 'settings/notifications', 'settings']) {
+  for (const path of [
+    'notifications',
+    'invite',
+    'settings/devices',
+    'settings/notifications',
+    'settings',
+  ]) {
     await page.goto(`${server.url}/${path}`);
     await shoot(path.replace('/', '-'));
   }
@@ -86,7 +96,12 @@ const child: Tour = async (page, shoot) => {
 
 for (const [variant, options] of Object.entries(VARIANTS)) {
   for (const tour of [newcomer, parent, child]) {
-    const context = await browser.newContext({ ...PHONE, timezoneId: undefined, deviceScaleFactor: 2, ...options });
+    const context = await browser.newContext({
+      ...PHONE,
+      timezoneId: undefined,
+      deviceScaleFactor: 2,
+      ...options,
+    });
     const page = await context.newPage();
     const shoot = async (name: string) => {
       await page.getByRole('heading').first().waitFor();

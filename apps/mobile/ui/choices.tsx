@@ -21,7 +21,7 @@ const useStyles = themedStyles((theme) => ({
   picture: { alignItems: 'center', borderRadius: RADIUS.control },
   ring: { padding: 2, borderWidth: 3, borderRadius: 40, borderColor: 'transparent' },
   chosenRing: { borderColor: theme.primary },
-  caption: { maxWidth: 66 },
+  caption: { maxWidth: 72 },
 }));
 
 interface Props<Value, Option> {
@@ -72,13 +72,7 @@ export function Pictures<Value>({
 }: Props<Value, { picture: ReactNode }> & { hasCaptions?: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <Row
-      wrap
-      gap={hasCaptions ? 8 : 4}
-      role="radiogroup"
-      aria-label={label}
-      style={styles.pictures}
-    >
+    <Row wrap gap={4} role="radiogroup" aria-label={label} style={styles.pictures}>
       {options.map((option) => (
         <Touchable
           key={String(option.value)}

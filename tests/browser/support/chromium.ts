@@ -17,7 +17,9 @@ export const PHONE = {
 function findChromium() {
   const onPath = (process.env.PATH ?? '')
     .split(delimiter)
-    .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)));
+    .flatMap((folder) =>
+      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)),
+    );
   const found = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
   if (!found) throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
   return found;

@@ -1,6 +1,7 @@
 import { selectMemberId } from '@family-chores/client';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { SignInScreen } from '@/features/auth/sign-in-screen';
 import { AvatarField } from '@/features/members/avatar-field';
 import { useClient, useStored } from '@/features/shell/client';
 import { useAttempt, useWords } from '@/features/shell/use-attempt';
@@ -20,12 +21,14 @@ function Introduce({ invite }: { invite: FoundInvite }): ReactNode {
   const client = useClient();
   const hasEmail = useStored((state) => Boolean(state.login?.account.email));
   const { run, isBusy, problem } = useAttempt();
+  const [isSigningIn, setIsSigningIn] = useState(false);
   const [name, setName] = useState('');
   const [avatar, setAvatar] = useState<string>();
   const join = (): void => void run(() => client.join({ code: invite.code, name, avatar }));
 
+  if (isSigningIn && !hasEmail) return <SignInScreen />;
   const signIn = (
-    <Button compact kind="plain" label="Sign in" onPress={() => router.replace('/sign-in')} />
+    <Button compact kind="plain" label="Sign in" onPress={() => setIsSigningIn(true)} />
   );
   return (
     <Screen

@@ -1,5 +1,6 @@
 import { MEMBER_COLOURS, type Member } from '@family-chores/core';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useClient } from '@/features/shell/client';
 import { useAttempt } from '@/features/shell/use-attempt';
 import { useKeepTyping } from '@/features/shell/use-keep-typing';
@@ -7,8 +8,10 @@ import { Button } from '@/ui/button';
 import { Pictures } from '@/ui/choices';
 import { Field, TextField } from '@/ui/field';
 import { Screen } from '@/ui/screen';
-import { Avatar } from './avatar';
+import { useTheme } from '@/ui/theme';
 import { AvatarField } from './avatar-field';
+
+const styles = StyleSheet.create({ swatch: { width: 46, height: 46, borderRadius: 23 } });
 
 type Changes = Partial<Pick<Member, 'name' | 'avatar' | 'colour'>>;
 
@@ -20,6 +23,7 @@ export function ProfileForm({
   children: ReactNode;
 }): ReactNode {
   const client = useClient();
+  const theme = useTheme();
   const { run, problem } = useAttempt();
   const [changes, setChanges] = useState<Changes>({});
   const leave = useKeepTyping(Object.keys(changes).length > 0);
@@ -38,7 +42,7 @@ export function ProfileForm({
   const colours = MEMBER_COLOURS.map((colour) => ({
     value: colour,
     label: colour,
-    picture: <Avatar member={{ ...edited, colour }} size={46} />,
+    picture: <View style={[styles.swatch, { backgroundColor: theme.members[colour].ink }]} />,
   }));
   return (
     <Screen title={member.name} footer={<Button label="Save" onPress={() => void save()} />}>

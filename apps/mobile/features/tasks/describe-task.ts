@@ -6,6 +6,12 @@ export function describeAssignee(task: Task, home: Home): string {
   return task.assigneeId === null ? 'Anyone' : nameOf(home, task.assigneeId);
 }
 
+/** For a list, where today's tasks stand under a heading that says so. */
+export function describeDueBriefly(task: Task, home: Home): string | null {
+  if (task.dueDate !== home.today) return describeDue(task, home);
+  return task.dueTime && formatHouseholdTime(task.dueTime, home.household.timeZone, home.now);
+}
+
 export function describeDue(
   { dueDate, dueTime }: Task,
   { today, household, now }: Home,

@@ -27,9 +27,7 @@ export function NoTasks({ segment }: { segment: Segment }): ReactNode {
       emoji="🧺"
       title="No tasks yet"
       advice={
-        isAlone
-          ? 'Invite your family, then give out the first one.'
-          : 'Add one, and choose who does it.'
+        isAlone ? 'Invite your family, then add the first.' : 'Add one, and choose who does it.'
       }
     >
       <Button label="Create task" onPress={() => router.navigate('/tasks/new')} />

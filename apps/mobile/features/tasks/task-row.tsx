@@ -6,7 +6,7 @@ import { SwipeRow } from '@/platform/swipe-row';
 import { Button, IconButton } from '@/ui/button';
 import { formatMoment } from '@/ui/format-date';
 import { Tick } from '@/ui/tick';
-import { describeDue } from './describe-task';
+import { describeDueBriefly } from './describe-task';
 import { hasSwipes, SwipeActions } from './swipe-actions';
 import { TaskSummary } from './task-summary';
 import { usePause } from './use-pause';
@@ -105,7 +105,7 @@ export const TaskRow = memo(function TaskRow({
         when={
           isDeciding
             ? formatMoment(task.completedAt ?? home.now, home.now)
-            : describeDue(task, home)
+            : describeDueBriefly(task, home)
         }
         showsAssignee={segment !== 'mine'}
         showsStatus={state !== (isDeciding ? 'done' : 'assigned')}

@@ -1,8 +1,9 @@
 import { nameOf, unpaidLines } from '@family-chores/core';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { approved, home } from '../testing/home.fixture';
+import { home } from '../testing/home.fixture';
 import { call, invite, signIn, startHome } from '../testing/people';
+import { approved } from '../testing/tasks';
 
 test('deleting an account erases the name, and keeps the tasks and what is owed', async () => {
   const { server, sam, leo } = await home();

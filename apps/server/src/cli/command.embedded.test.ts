@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchFolder, server } from '../testing/home.fixture';
-import { assign, call, HOME, personFrom, taskTitled } from '../testing/people';
+import { call, HOME, personFrom } from '../testing/people';
+import { assign, taskTitled } from '../testing/tasks';
 import { lanAddress } from './address';
 
 const MAIN = fileURLToPath(new URL('main.ts', import.meta.url));

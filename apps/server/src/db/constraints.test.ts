@@ -1,7 +1,8 @@
 import { markPaidIntent, unpaidLines } from '@family-chores/core';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { approved, home } from '../testing/home.fixture';
+import { home } from '../testing/home.fixture';
+import { approved } from '../testing/tasks';
 
 test('the database itself refuses a second live payout for a task', async () => {
   const { server, sam, leo } = await home();

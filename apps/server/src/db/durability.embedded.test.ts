@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { home, scratchFolder } from '../testing/home.fixture';
-import { newTask } from '../testing/people';
+import { newTask } from '../testing/tasks';
 import { silentLog } from '../testing/test-database';
 import { askHolder, lockFolder } from './folder-lock';
 import { openDatabase } from './open-database';

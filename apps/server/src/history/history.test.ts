@@ -1,7 +1,8 @@
 import { DAY_MS } from '@family-chores/core';
 import { expect, test } from 'vitest';
-import { approved, home } from '../testing/home.fixture';
-import { assign, command, newTask } from '../testing/people';
+import { home } from '../testing/home.fixture';
+import { command } from '../testing/people';
+import { approved, assign, newTask } from '../testing/tasks';
 
 const page = async (person, query) =>
   (await person.call('GET', `/history?${new URLSearchParams(query)}`)).body;

@@ -1,7 +1,8 @@
 import { MINUTE_MS, seenWork } from '@family-chores/core';
 import { expect, test } from 'vitest';
-import { finished, home } from '../testing/home.fixture';
-import { assign, command } from '../testing/people';
+import { home } from '../testing/home.fixture';
+import { command } from '../testing/people';
+import { assign, finished } from '../testing/tasks';
 
 const take = async (server) =>
   (await server.pushes()).splice(0).map(({ to, data, body }) => [to.memberId, data.type, body]);

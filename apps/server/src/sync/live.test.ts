@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { home, listen } from '../testing/home.fixture';
-import { assign, startHome } from '../testing/people';
+import { startHome } from '../testing/people';
+import { assign } from '../testing/tasks';
 
 test("a change is announced to its own household's devices only", async () => {
   const { server, sam, leo } = await home();

@@ -3,8 +3,9 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { openPostgres } from '../db/postgres';
-import { approved, home, listen, server } from '../testing/home.fixture';
-import { assign, call, HOME, invite, personFrom, signIn } from '../testing/people';
+import { home, listen, server } from '../testing/home.fixture';
+import { call, HOME, invite, personFrom, signIn } from '../testing/people';
+import { approved, assign } from '../testing/tasks';
 import { openTestDatabase, silentLog } from '../testing/test-database';
 
 /** Two servers on one database, as two processes would be. Sam uses one, and Alex the other. */

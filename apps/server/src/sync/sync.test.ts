@@ -11,8 +11,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { signToken } from '../auth/sessions';
 import { keepHouse } from '../housekeeping';
-import { approved, finished, home } from '../testing/home.fixture';
-import { assign, command, newTask, personFrom, startHome, taskTitled } from '../testing/people';
+import { home } from '../testing/home.fixture';
+import { command, personFrom, startHome } from '../testing/people';
+import { approved, assign, finished, newTask, taskTitled } from '../testing/tasks';
 
 const titles = async (person) =>
   Object.values((await person.rows()).tasks)

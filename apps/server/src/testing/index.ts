@@ -3,3 +3,4 @@ export * from './people';
 export { openTestDatabase } from './test-database';
 export * from './test-server';
 export { openDemo } from '../demo/open-demo';
+export * from './tasks';

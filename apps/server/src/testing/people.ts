@@ -12,7 +12,6 @@ import {
   type Rows,
   type SyncReply,
   type SyncRequest,
-  type Task,
 } from '@family-chores/core';
 import { randomUUID } from 'node:crypto';
 import type { TestServer } from './test-server';
@@ -128,32 +127,14 @@ export async function addMember(
   return personFrom(server, succeeded(await call(server, 'POST', '/invites/join', request)));
 }
 
-export function newTask(
-  title: string,
-  assigneeId: Id | null,
-  rewardMinor = 0,
-): Args<'task.create'> {
-  const blank = { notes: '', emoji: '⭐', dueDate: null, dueTime: null };
-  return { ...blank, title, assigneeId, rewardMinor, currency: HOME.currency };
-}
+export type Family = Record<'sam' | 'alex' | 'leo' | 'maya', Person>;
 
-export async function taskTitled(person: Person, title: string): Promise<Task> {
-  const task = Object.values((await person.rows()).tasks).find((each) => each.title === title);
-  if (!task) throw new Error(`There is no task "${title}"`);
-  return task;
-}
-
-export async function assign(
-  parent: Person,
-  title: string,
-  assignee: Person,
-  rewardMinor = 0,
-  extra: Partial<Args<'task.create'>> = {},
-): Promise<Task> {
-  const refusal = await parent.send('task.create', {
-    ...newTask(title, assignee.memberId, rewardMinor),
-    ...extra,
-  });
-  if (refusal) throw new Error(`"${title}" was refused: ${refusal.code}`);
-  return taskTitled(parent, title);
+/** Sam and Alex are the parents, and Leo and Maya the children. No push has been sent so far. */
+export async function startFamily(server: Server & Pick<TestServer, 'pushes'>): Promise<Family> {
+  const sam = await startHome(server, 'Sam');
+  const alex = await addMember(server, sam, 'Alex', 'parent');
+  const leo = await addMember(server, sam, 'Leo', 'child');
+  const maya = await addMember(server, sam, 'Maya', 'child');
+  (await server.pushes()).length = 0;
+  return { sam, alex, leo, maya };
 }

@@ -7,7 +7,7 @@ import { Pictures } from '@/ui/choices';
 import { EmojiTile } from '@/ui/emoji-tile';
 import { Field } from '@/ui/field';
 
-const SIZE = 52;
+const SIZE = 44;
 
 interface Props {
   value: Id | null | undefined;
