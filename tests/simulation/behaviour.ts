@@ -10,7 +10,7 @@ import {
 import { newTask } from '@family-chores/server/testing';
 import type { Random } from './random';
 
-const REWARDS = [0, 50, 150, 200];
+const REWARDS = [0, 50, 100, 150, 200, 500];
 
 /** How much likelier some buttons are than others, so that tasks get far enough to be paid. */
 const LIKELY: Record<string, number> = { finish: 8, approve: 12, retry: 4, reject: 3 };
@@ -29,7 +29,7 @@ export function chooseIntent(client: Client, random: Random): Intent | undefined
   const rewardMinor = random.pick(REWARDS)!;
   const roll = random.below(100);
 
-  if (me.role === 'parent' && (roll < 18 || !task)) {
+  if (me.role === 'parent' && (roll < 14 || !task)) {
     const assigneeId = random.chance(0.15) ? null : member.id;
     const reward = member.role === 'child' ? rewardMinor : 0;
     return {
@@ -50,15 +50,15 @@ export function chooseIntent(client: Client, random: Random): Intent | undefined
       );
     }
   }
-  if (me.role === 'parent' && roll < 37) {
+  if (me.role === 'parent' && roll >= 34 && roll < 37) {
     const role = member.role === 'parent' ? 'child' : 'parent';
     return { type: 'member.changeRole', args: { memberId: member.id, role } };
   }
-  if (me.role === 'parent' && roll < 40) {
+  if (me.role === 'parent' && roll >= 37 && roll < 40) {
     return { type: 'household.update', args: { autoApprove: random.chance(0.4) } };
   }
   if (!task) return undefined;
-  if (me.role === 'parent' && roll < 50) {
+  if (me.role === 'parent' && roll >= 40 && roll < 50) {
     const changes = random.pick([
       { title: `Chore ${roll}` },
       { rewardMinor },

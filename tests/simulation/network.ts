@@ -18,13 +18,13 @@ export function createNetwork(
   random: Random,
   onExchange: (message: Message, body: any) => Promise<void>,
 ) {
-  const steps: { run: (isFaulty: boolean) => Promise<void> }[] = [];
+  const steps: { run: (isFaulty: boolean) => Promise<unknown> }[] = [];
 
   async function reachServer(message: Message) {
     const { signal: _ignored, ...request } = message.request;
     const response = await fetch(message.url, {
       ...request,
-      headers: { ...request.headers, connection: 'close' },
+      headers: { ...(request.headers as object), connection: 'close' },
     });
     const body: unknown = await response.json();
     await onExchange(message, body);
@@ -38,8 +38,7 @@ export function createNetwork(
         if (isFaulty && random.chance(0.1)) {
           lose();
           // The device has given up on it, yet it may still arrive, long after later ones.
-          if (random.chance(0.5))
-            steps.push({ run: async () => void (await reachServer(message)) });
+          if (random.chance(0.5)) steps.push({ run: () => reachServer(message) });
           return;
         }
         if (isFaulty && random.chance(0.1)) await reachServer(message);

@@ -16,9 +16,9 @@ export async function browserLookingAt(subject: Locator, file: string) {
       // Nobody holds a phone straight.
       frame.rotate(0.1);
       frame.drawImage(picture, 170, 30, 360, 360);
-      return [
-        ...frame.getImageData(0, 0, width, height).data.filter((_, index) => index % 4 === 1),
-      ];
+      return Array.from(
+        frame.getImageData(0, 0, width, height).data.filter((_, index) => index % 4 === 1),
+      );
     },
     { bytes: png, width: WIDTH, height: HEIGHT },
   );

@@ -3,12 +3,12 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { home, scratchFolder } from '../testing/home.fixture';
 import { newTask } from '../testing/tasks';
-import { silentLog } from '../testing/test-database';
+import { openOnDisk, silentLog } from '../testing/test-database';
 import { askHolder, lockFolder } from './folder-lock';
 import { openDatabase } from './open-database';
 
 test('every acknowledged command has been synced to disk', async () => {
-  const database = await openDatabase({ dataDir: scratchFolder() }, silentLog);
+  const database = await openOnDisk();
   onTestFinished(database.close);
   const { sam } = await home({ database });
   const fsync = vi.spyOn(fs, 'fsyncSync');

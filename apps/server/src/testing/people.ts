@@ -16,7 +16,10 @@ import {
 import { randomUUID } from 'node:crypto';
 import type { TestServer } from './test-server';
 
-type Server = Pick<TestServer, 'url' | 'codeFor'>;
+interface Server {
+  url: string;
+  codeFor: (email: string) => string | Promise<string>;
+}
 
 export interface Answer<Body> {
   status: number;
@@ -97,7 +100,7 @@ export function personFrom(
 
 export async function signIn(server: Server, email: string): Promise<Person> {
   succeeded(await call(server, 'POST', '/auth/email', { email }));
-  const code = server.codeFor(email);
+  const code = await server.codeFor(email);
   return personFrom(server, succeeded(await call(server, 'POST', '/auth/verify', { email, code })));
 }
 

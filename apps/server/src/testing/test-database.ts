@@ -1,9 +1,13 @@
 import { PGlite } from '@electric-sql/pglite';
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import pg from 'pg';
 import { pino } from 'pino';
 import type { Database } from '../db/database';
 import { openInMemory } from '../db/embedded';
+import { openDatabase } from '../db/open-database';
 import { openPostgres } from '../db/postgres';
 
 export const silentLog = pino({ level: 'silent' });
@@ -35,4 +39,14 @@ export async function openTestDatabase(): Promise<Database & { url?: string }> {
   const database = await openPostgres(url, silentLog);
   const drop = (): Promise<void> => administer(serverUrl, `drop database ${name} with (force)`);
   return { ...database, url, close: () => database.close().then(drop) };
+}
+
+/** The embedded engine as a family runs it, with every sync to disk, in a folder that is thrown away. */
+export async function openOnDisk(): Promise<Database> {
+  const dataDir = await mkdtemp(join(tmpdir(), 'family-chores-'));
+  const database = await openDatabase({ dataDir }, silentLog);
+  return {
+    ...database,
+    close: () => database.close().then(() => rm(dataDir, { recursive: true })),
+  };
 }
