@@ -13,7 +13,6 @@ async function precompress(file: string): Promise<void> {
 
 export async function buildWeb(folder: string): Promise<void> {
   await runExpo(['export', '--platform', 'web', '--output-dir', folder], {
-    stdio: ['ignore', 'ignore', 'inherit'],
     env: { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' },
   });
 

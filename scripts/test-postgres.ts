@@ -44,7 +44,7 @@ const postgres = (name: string, ...args: string[]): Promise<void> =>
   run(join(programs, name), ['-D', folder, ...args], {
     ...user,
     cwd: folder,
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: 'pipe',
   });
 
 try {

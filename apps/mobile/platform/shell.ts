@@ -4,7 +4,6 @@ import type { Shell } from './twins';
 
 export const shell: Shell = {
   lacksHttps: false,
-  useNativeDriver: true,
   keyboardBehavior: 'padding',
   // A device with no motor has nothing to report.
   tick: () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined),

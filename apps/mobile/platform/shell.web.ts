@@ -2,7 +2,6 @@ import type { Shell } from './twins';
 
 export const shell: Shell = {
   lacksHttps: !window.isSecureContext,
-  useNativeDriver: false,
   keyboardBehavior: undefined,
   tick() {
     if ('vibrate' in navigator) navigator.vibrate(10);

@@ -1,5 +1,5 @@
 import type { Device, RecordStore } from '@family-chores/client';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 
 /** What the phone's and the browser's version of each module in this folder must both be. */
 
@@ -15,14 +15,18 @@ export type DeviceParts = Pick<
 export interface Shell {
   /** Whether the browser is holding back the camera and offline start for want of HTTPS. */
   lacksHttps: boolean;
-  /** Off in browsers, which have no native driver for animations. */
-  useNativeDriver: boolean;
   tick: () => void;
   /** Says something to a screen reader, where a live region does not. */
   announce: (text: string) => void;
   /** Lets the app open with no connection, where it takes more than being installed. */
   keepOffline: () => void;
   keyboardBehavior: 'padding' | undefined;
+}
+
+export interface PopProps {
+  /** Gets a function that bounces the children, unless the person wants less motion. */
+  ref: Ref<() => void>;
+  children: ReactNode;
 }
 
 export interface SwipeRowProps {

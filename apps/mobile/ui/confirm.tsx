@@ -2,6 +2,7 @@ import { createContext, use, useCallback, useState, type ReactNode } from 'react
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { usePause } from './use-pause';
 
 interface Question {
   title: string;
@@ -18,6 +19,29 @@ const ConfirmContext = createContext<Confirm>(() => Promise.resolve(false));
 
 export function useConfirm(): Confirm {
   return use(ConfirmContext);
+}
+
+function QuestionSheet({
+  question,
+  onAnswer,
+}: {
+  question: Question;
+  onAnswer: (isYes: boolean) => void;
+}): ReactNode {
+  const { title, detail, yes, no = 'Cancel', isSafe } = question;
+  const [isPaused] = usePause({ atFirst: true });
+  return (
+    <Sheet title={title} onClose={() => onAnswer(false)}>
+      <Text style={{ paddingHorizontal: 4 }}>{detail}</Text>
+      <Button
+        kind={isSafe ? 'primary' : 'danger'}
+        label={yes}
+        disabled={isPaused}
+        onPress={() => onAnswer(true)}
+      />
+      <Button kind="secondary" label={no} onPress={() => onAnswer(false)} />
+    </Sheet>
+  );
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
@@ -37,17 +61,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {asked && (
-        <Sheet title={asked.title} onClose={() => answer(false)}>
-          <Text style={{ paddingHorizontal: 4 }}>{asked.detail}</Text>
-          <Button
-            kind={asked.isSafe ? 'primary' : 'danger'}
-            label={asked.yes}
-            onPress={() => answer(true)}
-          />
-          <Button kind="secondary" label={asked.no ?? 'Cancel'} onPress={() => answer(false)} />
-        </Sheet>
-      )}
+      {asked && <QuestionSheet question={asked} onAnswer={answer} />}
     </ConfirmContext>
   );
 }

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Pop } from '@/platform/pop';
 import { shell } from '@/platform/shell';
 import { Icon } from './icon';
 import { themedStyles, useTheme } from './theme';
@@ -32,23 +33,13 @@ interface Props {
 export function Tick({ label, checked, disabled, onPress }: Props): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
-  const [scale] = useState(() => new Animated.Value(1));
-
-  async function celebrate(): Promise<void> {
-    shell.tick();
-    if (await AccessibilityInfo.isReduceMotionEnabled()) return;
-    scale.setValue(0.7);
-    Animated.spring(scale, {
-      toValue: 1,
-      friction: 4,
-      tension: 220,
-      useNativeDriver: shell.useNativeDriver,
-    }).start();
-  }
+  const pop = useRef<() => void>(null);
 
   function press(): void {
     onPress();
-    if (!checked) void celebrate();
+    if (checked) return;
+    shell.tick();
+    pop.current?.();
   }
 
   return (
@@ -60,9 +51,12 @@ export function Tick({ label, checked, disabled, onPress }: Props): ReactNode {
       onPress={press}
       style={styles.touch}
     >
-      <Animated.View style={[styles.ring, checked && styles.filled, { transform: [{ scale }] }]}>
-        {checked && <Icon name="check" colour={theme.onPrimary} />}
-      </Animated.View>
+      <Pop ref={pop}>
+        <View style={[styles.ring, checked && styles.filled]}>
+          {' '}
+          {checked && <Icon name="check" colour={theme.onPrimary} />}
+        </View>
+      </Pop>
     </Touchable>
   );
 }

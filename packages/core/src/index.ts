@@ -25,7 +25,7 @@ export * from './limits';
 export { joinHousehold } from './members/join';
 export * from './members/looks';
 export * from './members/members';
-export { eraseMember } from './members/remove';
+export { eraseMember, loseAccount } from './members/remove';
 export { mayUpdateMember } from './members/update';
 export * from './money/currencies';
 export * from './money/format-money';

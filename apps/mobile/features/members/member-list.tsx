@@ -9,7 +9,7 @@ import { LinkRow, ListRow } from '@/ui/list-row';
 import { Avatar } from './avatar';
 
 export function MemberList(): ReactNode {
-  const { me, isParent } = useHome();
+  const { me, isParent, household } = useHome();
   const members = useStored(selectMembers);
   const invite = (
     <Button
@@ -21,7 +21,7 @@ export function MemberList(): ReactNode {
     />
   );
   return (
-    <Section title="Members" action={isParent && invite}>
+    <Section title={isParent ? 'Members' : household.name} action={isParent && invite}>
       <CardOfRows>
         {members.map((member) => {
           const role = member.role === 'parent' ? 'Parent' : 'Child';

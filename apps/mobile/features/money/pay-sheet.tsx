@@ -19,6 +19,7 @@ import { money } from '@/ui/money';
 import { Note } from '@/ui/note';
 import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
+import { usePause } from '@/ui/use-pause';
 
 interface Props {
   childId: Id;
@@ -39,6 +40,7 @@ export function PaySheet({ childId, name, onClose }: Props): ReactNode {
   const toast = useToast();
   const { currency } = useHome().household;
   const { run, isBusy, problem } = useAttempt();
+  const [isPaused] = usePause({ atFirst: true });
   const linesNow = (): UnpaidLine[] => unpaidLines(selectRows(client.store.getState()), childId);
   // What is paid is what was on show, so it holds still while the parent counts out the money.
   const [lines, setLines] = useState(linesNow);
@@ -94,7 +96,12 @@ export function PaySheet({ childId, name, onClose }: Props): ReactNode {
         onChangeText={setTyped}
         problem={problem}
       />
-      <Button label="Confirm payment" busy={isBusy} onPress={() => void pay()} />
+      <Button
+        label="Confirm payment"
+        busy={isBusy}
+        disabled={isPaused}
+        onPress={() => void pay()}
+      />
     </Sheet>
   );
 }

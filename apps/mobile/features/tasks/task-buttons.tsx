@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { Button, type ButtonKind } from '@/ui/button';
 import type { IconName } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
+import { usePause } from '@/ui/use-pause';
 import { RejectSheet } from './reject-sheet';
-import { usePause } from './use-pause';
 import { useDoer, useTaskActions } from './use-task-actions';
 
 type Choice = [action: TaskAction, label: string, kind: ButtonKind, icon?: IconName];

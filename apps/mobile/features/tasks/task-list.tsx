@@ -47,15 +47,18 @@ export function TaskList({
 
   const items = useMemo(() => {
     const moment = { now, timeZone: household.timeZone };
-    return taskSections(Object.values({ ...tasks, ...held }), segment, me.id, moment).flatMap(
-      ({ name, tasks: placed }): Item[] => [
-        name,
-        ...placed.map((task, index) => ({
-          task: tasks[task.id] ?? task,
-          ...placeIn(placed, index),
-        })),
-      ],
-    );
+    return taskSections(
+      Object.values(tasks).map((task) => held.get(task.id) ?? task),
+      segment,
+      me.id,
+      moment,
+    ).flatMap(({ name, tasks: placed }): Item[] => [
+      name,
+      ...placed.map((task, index) => ({
+        task: tasks[task.id] ?? task,
+        ...placeIn(placed, index),
+      })),
+    ]);
   }, [tasks, held, segment, me.id, now, household.timeZone]);
 
   function renderItem({ item }: { item: Item }): React.JSX.Element {
@@ -86,6 +89,7 @@ export function TaskList({
         key={segment}
         data={items}
         renderItem={renderItem}
+        drawDistance={100}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.task.id)}
         getItemType={(item) => typeof item}
         contentContainerStyle={LIST_PADDING}

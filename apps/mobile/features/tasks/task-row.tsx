@@ -6,10 +6,10 @@ import { SwipeRow } from '@/platform/swipe-row';
 import { Button, IconButton } from '@/ui/button';
 import { formatMoment } from '@/ui/format-date';
 import { Tick } from '@/ui/tick';
+import { usePause } from '@/ui/use-pause';
 import { describeDueBriefly } from './describe-task';
 import { hasSwipes, SwipeActions } from './swipe-actions';
 import { TaskSummary } from './task-summary';
-import { usePause } from './use-pause';
 import { useDoer, useTaskActions } from './use-task-actions';
 
 interface Props {

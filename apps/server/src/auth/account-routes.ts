@@ -5,7 +5,8 @@ import { emptyReply, type Router } from '../http/router';
 import type { Services } from '../services';
 import { findCaller, requireUser } from './caller';
 import { deleteAccount } from './delete-account';
-import { accountOf, revokeSession } from './sessions';
+import { revokeSession } from './revoke-session';
+import { accountOf } from './sessions';
 
 export function accountRoutes(app: Router, services: Services): void {
   const liveSessions = services.db.selectFrom('sessions').where('revokedAt', 'is', null);
@@ -61,13 +62,13 @@ export function accountRoutes(app: Router, services: Services): void {
       },
     },
     async (request) => {
-      const { userId } = await requireUser(request, services);
+      const caller = await requireUser(request, services);
       const session = await liveSessions
         .select('id')
         .where('id', '=', request.params.sessionId)
-        .where('userId', '=', userId)
+        .where('userId', '=', caller.userId)
         .executeTakeFirstOrThrow(() => new Refused('forbidden'));
-      await revokeSession(services, session.id);
+      await revokeSession(services, caller, session.id);
       return {};
     },
   );

@@ -80,8 +80,3 @@ export async function renewSession(
   const token = reply.request.cookies[cookieName(identity)];
   if (token !== undefined) setSessionCookie(reply, identity, token);
 }
-
-export async function revokeSession({ db, live, now }: Services, sessionId: Id): Promise<void> {
-  await db.updateTable('sessions').set({ revokedAt: now() }).where('id', '=', sessionId).execute();
-  live.announce({ evicted: [sessionId] });
-}

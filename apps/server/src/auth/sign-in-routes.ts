@@ -9,7 +9,8 @@ import { emptyReply, type Router } from '../http/router';
 import type { Services } from '../services';
 import { findCaller } from './caller';
 import { cleanAddress, sendCode, useCode } from './email-codes';
-import { insertSession, replyWithAccount, revokeSession } from './sessions';
+import { revokeSession } from './revoke-session';
+import { insertSession, replyWithAccount } from './sessions';
 import { findOrAddUser } from './users';
 
 export function signInRoutes(app: Router, services: Services): void {
@@ -59,7 +60,7 @@ export function signInRoutes(app: Router, services: Services): void {
       // A sign-out that waited offline names its session, and so cannot end a newer one.
       const caller = await findCaller(request, services);
       if (caller?.sessionId === request.body.sessionId)
-        await revokeSession(services, caller.sessionId);
+        await revokeSession(services, caller, caller.sessionId);
       return {};
     },
   );

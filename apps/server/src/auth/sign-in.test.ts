@@ -99,6 +99,13 @@ test("people sign out their own devices, and nobody else's", async () => {
   expect((await sam.sync()).status).toBe(200);
 });
 
+test('a parent with no email who has signed out does not count as the other parent', async () => {
+  const { sam, alex } = await home();
+  await alex.call('POST', '/auth/sign-out', { sessionId: alex.sessionId });
+  expect(await sam.send('member.leave', {})).toEqual({ code: 'last_parent' });
+  expect(await sam.send('member.remove', { memberId: alex.memberId })).toBeNull();
+});
+
 test('use renews a session, and one left unused lapses without wiping its device', async () => {
   const { server: at, sam, leo } = await home();
   at.advanceClock(300 * DAY_MS);

@@ -1,6 +1,7 @@
 import {
   mergeChanges,
   noRows,
+  TABLE_NAMES,
   withChanges,
   type Changes,
   type Id,
@@ -21,22 +22,19 @@ function matching(where: Record<string, Id | null>): Condition {
 
 /** The household, its members, and whatever else is needed. */
 export async function loadRows(db: Db, householdId: Id, needs: Need[]): Promise<Rows> {
-  const idsByTable = new Map<TableName, Id[]>();
-  const searches = new Map<string, [TableName, Condition]>();
-  for (const need of needs) {
-    if ('ids' in need)
-      idsByTable.set(need.table, [...(idsByTable.get(need.table) ?? []), ...need.ids]);
-    else searches.set(JSON.stringify(need), [need.table, matching(need.where)]);
-  }
-
   const byId: [TableName, Condition][] = [
     ['households', sql`true`],
     ['members', sql`true`],
-    ...[...idsByTable].map(([table, ids]): [TableName, Condition] => [
-      table,
-      sql`id = any(${ids})`,
-    ]),
   ];
+  for (const table of TABLE_NAMES) {
+    const ids = needs.flatMap((need) => (need.table === table && 'ids' in need ? need.ids : []));
+    if (ids.length > 0) byId.push([table, sql`id = any(${ids})`]);
+  }
+  const searches = new Map<string, [TableName, Condition]>();
+  for (const need of needs) {
+    if ('where' in need) searches.set(JSON.stringify(need), [need.table, matching(need.where)]);
+  }
+
   const found: Changes[] = [];
   for (const conditions of [byId, ...[...searches.values()].map((search) => [search])]) {
     const { changes } = await db

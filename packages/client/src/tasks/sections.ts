@@ -2,6 +2,7 @@ import {
   byDue,
   DUE_GROUPS,
   dueGroup,
+  HOUR_MS,
   isOpen,
   isWaitingForApproval,
   wallClock,
@@ -25,16 +26,22 @@ export interface Moment {
   timeZone: string;
 }
 
+const LONGEST_DAY_MS = 26 * HOUR_MS;
+
 const ORDER: SectionName[] = [...DUE_GROUPS, 'up_for_grabs', 'finished'];
 
 /** The chart on the fridge: everything still in play, and what was approved today. */
 function chart(tasks: Task[], { now, timeZone }: Moment): Section[] {
   const clock = wallClock(now, timeZone);
 
+  // Reading a wall clock is slow, and most approvals are plainly too old to need it.
+  const isToday = (instant: Instant): boolean =>
+    now - instant < LONGEST_DAY_MS && wallClock(instant, timeZone).date === clock.date;
+
   function place(task: Task): SectionName | null {
     if (task.deletedAt !== null || task.state === 'missed' || task.state === 'skipped') return null;
     if (task.state === 'approved') {
-      return wallClock(task.decidedAt ?? 0, timeZone).date === clock.date ? 'finished' : null;
+      return isToday(task.decidedAt ?? 0) ? 'finished' : null;
     }
     if (task.assigneeId === null) return 'up_for_grabs';
     const group = dueGroup(task, clock);

@@ -18,13 +18,13 @@ export function currentMember(rows: Members, id: Id | null): Member | undefined 
   return member?.removedAt === null ? member : undefined;
 }
 
+/** The parents who can sign in. One who cannot is of no use in approving, or in running the house. */
 export function parentIds(rows: Members): Id[] {
   return currentMembers(rows)
-    .filter((member) => member.role === 'parent')
+    .filter((member) => member.role === 'parent' && member.userId !== null)
     .map((member) => member.id);
 }
 
-/** Every parent can sign in, because nobody without an account is made one. */
 export function isOnlyParent(rows: Members, id: Id): boolean {
   const parents = parentIds(rows);
   return parents.length === 1 && parents[0] === id;

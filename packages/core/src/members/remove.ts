@@ -33,3 +33,8 @@ export const leave: Command<'member.leave'> = {
 export function eraseMember(rows: Rows, member: Member, now: Instant): Outcome {
   return depart(rows, { ...member, userId: null, name: '', avatar: '👤', mutedKinds: [] }, now);
 }
+
+/** Someone with no email has signed out of their last device. They stay, with no way to sign in. */
+export function loseAccount(member: Member): Outcome {
+  return accept({ members: [{ ...member, userId: null }] });
+}

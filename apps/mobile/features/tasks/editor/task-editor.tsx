@@ -1,6 +1,6 @@
 import { hasBeenDone, owedMinor, type Id, type Task, type Words } from '@family-chores/core';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useHome } from '@/features/shell/home';
 import { useAttempt, useWords } from '@/features/shell/use-attempt';
 import { useKeepTyping } from '@/features/shell/use-keep-typing';
@@ -26,6 +26,7 @@ export function TaskEditor({ task }: { task?: Task }): ReactNode {
   const [opened] = useState(task);
   const [changes, setChanges] = useState<Partial<Draft>>({});
   const [hasTried, setHasTried] = useState(false);
+  const isSaved = useRef(false);
   const saveTask = useSaveTask(opened, task);
   const leave = useKeepTyping(Object.keys(changes).length > 0);
 
@@ -44,7 +45,10 @@ export function TaskEditor({ task }: { task?: Task }): ReactNode {
 
   async function save(): Promise<void> {
     setHasTried(true);
-    if (fields && (await run(() => saveTask(fields)))?.value) leave();
+    // The screen takes a moment to leave, in which a second tap would make a second task.
+    if (!fields || isSaved.current || !(await run(() => saveTask(fields)))?.value) return;
+    isSaved.current = true;
+    leave();
   }
 
   async function remove(doomed: Task): Promise<void> {

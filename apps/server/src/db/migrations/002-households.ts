@@ -27,9 +27,7 @@ create table members (
   muted_kinds jsonb not null,
   joined_at bigint not null,
   removed_at bigint,
-  primary key (household_id, id),
-  constraint parents_can_sign_in
-    check (role = 'child' or user_id is not null or removed_at is not null)
+  primary key (household_id, id)
 );
 
 create index on members (user_id);

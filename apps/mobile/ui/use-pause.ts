@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 const PAUSE_MS = 600;
 
 /** Buttons rest for a moment after a tap, since another may have taken the place of the one tapped. */
-export function usePause(): [isPaused: boolean, pause: () => void] {
-  const [isPaused, setIsPaused] = useState(false);
+export function usePause({ atFirst = false } = {}): [isPaused: boolean, pause: () => void] {
+  const [isPaused, setIsPaused] = useState(atFirst);
   useEffect(() => {
     if (!isPaused) return undefined;
     const timer = setTimeout(() => setIsPaused(false), PAUSE_MS);
