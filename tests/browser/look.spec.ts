@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { openDemo } from '@family-chores/server/testing';
 import type { Page } from '@playwright/test';
 import { button, openTask, tab } from './support/screens';
-import { expect, test } from './support/test';
+import { expect, expectFailedRequest, test } from './support/test';
 
 test.use({ serverOptions: { extend: openDemo } });
 
@@ -24,6 +24,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
   }) => {
     test.slow();
     const page = await device({ colorScheme });
+    // Switching from the child to the parent is first noticed by a refused sync.
+    expectFailedRequest(page, /api\/sync.* 403/);
     const paths = [
       '/welcome',
       '/sign-in',

@@ -140,7 +140,7 @@ test('a parent changes the household, and a member their own profile', async ({
   await button(sam, /^Pay Day/).click();
   await choice(sam, 'Friday').click();
   await button(sam, 'Save').click();
-  await expect(row(leo, 'Feed cat')).toContainText(/9:00\sPM Kolkata time · ¥2/);
+  await expect(row(leo, 'Feed cat')).toContainText(/9:00\sPM Kolkata time\s· ¥2/);
   await expect(text(leo, 'Pay Day is Friday')).toBeVisible();
 
   await button(leo, 'Settings').click();

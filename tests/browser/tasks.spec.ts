@@ -45,7 +45,7 @@ test('the editor names what is wrong, and keeps what was typed', async ({ family
   await sam.getByLabel('Time (optional)').fill('18:30');
   await button(sam, 'Save').click();
   await expect(row(sam, 'Walk')).toHaveText(
-    /🐕<b>Walk<\/b> the dogMaya · Mar 4, 2999, 6:30\sPM · \$1\.25/,
+    /🐕<b>Walk<\/b> the dogMaya\s· Mar 4, 2999, 6:30\sPM\s· \$1\.25/,
   );
 
   await button(sam, 'Add task').click();

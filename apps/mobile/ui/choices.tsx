@@ -9,7 +9,7 @@ const useStyles = themedStyles((theme) => ({
     flexGrow: 1,
     minWidth: TOUCH,
     minHeight: TOUCH,
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
     justifyContent: 'center',
     borderRadius: RADIUS.control,
     borderWidth: 1,

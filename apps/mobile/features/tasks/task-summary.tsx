@@ -57,7 +57,7 @@ export function TaskSummary({
         <Text kind="small" quiet>
           {facts.map(([name, fact], index) => (
             <Fragment key={name}>
-              {index > 0 && ' · '}
+              {index > 0 && '\u00a0· '}
               {fact}
             </Fragment>
           ))}

@@ -1,9 +1,11 @@
+import { sql } from 'kysely';
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { home, scratchFolder } from '../testing/home.fixture';
 import { newTask } from '../testing/tasks';
 import { openOnDisk, silentLog } from '../testing/test-database';
+import { upkeep } from './embedded';
 import { askHolder, lockFolder } from './folder-lock';
 import { openDatabase } from './open-database';
 
@@ -22,6 +24,19 @@ test('every acknowledged command has been synced to disk', async () => {
     syncsPerCommit.push(fsync.mock.calls.length);
   }
   expect(Math.min(...syncsPerCommit)).toBe(1);
+});
+
+test('upkeep keeps a table that is rewritten again and again from growing', async () => {
+  const { db, close } = await openOnDisk();
+  onTestFinished(close);
+  await sql`insert into throttles select n, 0, 0 from generate_series(1, 2000) n`.execute(db);
+  const sizes = [];
+  for (let round = 0; round < 8; round += 1) {
+    await sql`update throttles set count = count + 1`.execute(db);
+    await upkeep(db);
+    sizes.push((await sql`select pg_relation_size('throttles') as size`.execute(db)).rows[0].size);
+  }
+  expect(sizes.at(-1)).toBeLessThan(sizes[0] * 1.5);
 });
 
 test("another major version's folder is left as it is", async () => {
