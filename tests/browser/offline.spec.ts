@@ -1,5 +1,6 @@
 import { assign, finished, invite, taskTitled } from '@family-chores/server/testing';
 import type { Page } from '@playwright/test';
+import { gzipSync } from 'node:zlib';
 import { button, field, openTask, row, signInByEmail, tab, text, tick } from './support/screens';
 import { expect, expectFailedRequest, goOffline, goOnline, test } from './support/test';
 
@@ -174,4 +175,20 @@ test('a device finds its way back by itself after the server restarts', async ({
   await server.resume();
   await assign(family.sam, 'Feed cat', family.leo);
   await expect(row(leo, 'Feed cat')).toBeVisible({ timeout: 30_000 });
+});
+
+test('the first screen needs at most 400 kB of gzipped JavaScript', async ({
+  server,
+  family,
+  device,
+}) => {
+  const page = await device({ as: family.leo });
+  await expect(text(page, 'No tasks yet')).toBeVisible();
+  const urls = await page.evaluate(() =>
+    performance.getEntriesByType('resource').map(({ name }) => name),
+  );
+  const scripts = urls.filter((url) => url.startsWith(server.url) && url.endsWith('.js'));
+  const bodies = await Promise.all(scripts.map(async (url) => (await fetch(url)).arrayBuffer()));
+  expect(bodies).not.toEqual([]);
+  expect(bodies.reduce((sum, body) => sum + gzipSync(body).length, 0)).toBeLessThanOrEqual(400_000);
 });
