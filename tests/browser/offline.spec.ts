@@ -53,7 +53,7 @@ test('the main job works at a plain HTTP address, and Settings names what needs 
 });
 
 test('the web app can be installed', async ({ device }) => {
-  const page = await device();
+  const page = await device({ serviceWorkers: 'allow' });
   const session = await page.context().newCDPSession(page);
   const { errors, data } = await session.send('Page.getAppManifest');
   expect([errors, JSON.parse(data!).display]).toEqual([[], 'standalone']);

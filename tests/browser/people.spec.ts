@@ -34,9 +34,8 @@ test.describe('with a mail server', () => {
 });
 
 test('sign-in says when the server is away, or the code is wrong', async ({ server, device }) => {
-  const sam = await device();
-  expectFailedRequest(sam, /ERR_CONNECTION_REFUSED|ERR_FAILED|auth\/verify.* 400/);
-  await sam.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+  const sam = await device({ plain: true });
+  expectFailedRequest(sam, /ERR_CONNECTION_RE|ERR_EMPTY_RESPONSE|auth\/verify.* 400/);
   await button(sam, 'Sign in with email').click();
   await field(sam, 'Email').fill('sam@example.com');
   await server.pause();

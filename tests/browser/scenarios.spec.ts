@@ -105,7 +105,7 @@ test('an auto-approved slip is undone, and the timeline shows both steps', async
 
 test('trying Mark paid again after a lost reply makes one payout', async ({ family, device }) => {
   await approved(family.sam, 'Feed cat', family.leo, 350);
-  const sam = await device({ as: family.sam, path: '/money', serviceWorkers: 'block' });
+  const sam = await device({ as: family.sam, path: '/money' });
   expectFailedRequest(sam, /ERR_CONNECTION_RESET/);
   const reconnect = await loseReplyTo(sam, 'payout.markPaid');
   await button(sam, 'Mark paid: Leo').click();
@@ -148,7 +148,7 @@ test('ticks made offline survive a killed app, and reach the server once', async
 }) => {
   const titles = ['Feed cat', 'Make bed'];
   for (const title of titles) await assign(family.sam, title, family.leo, 100);
-  const before = await device({ as: family.leo });
+  const before = await device({ as: family.leo, serviceWorkers: 'allow' });
   await before.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
   await goOffline(before);
   for (const title of titles) await tick(before, title).click();
@@ -180,7 +180,7 @@ test('ticks made offline survive a killed app, and reach the server once', async
 
 test('a lost reply leaves the device signed in, with its queue', async ({ family, device }) => {
   await assign(family.sam, 'Feed cat', family.leo, 100);
-  const leo = await device({ as: family.leo, serviceWorkers: 'block' });
+  const leo = await device({ as: family.leo });
   expectFailedRequest(leo, /ERR_CONNECTION_RESET/);
   const reconnect = await loseReplyTo(leo, 'task.finish');
   await tick(leo, 'Feed cat').click();

@@ -80,7 +80,7 @@ const parent: Tour = async (page, shoot) => {
   await shoot('history-filters');
   await page.goto(`${server.url}/tasks/new`);
   await page.getByLabel('Title').fill('Feed cat');
-  for (const choice of ['Leo', '$2.00', 'Today']) await press(page, choice, 'radio');
+  for (const choice of ['Leo', '$1.00', 'Today']) await press(page, choice, 'radio');
   await shoot('editor');
 };
 

@@ -5,7 +5,7 @@ import { locale } from '@/platform/locale';
 import { Text, type Props as TextProps } from './text';
 
 const styles = StyleSheet.create({
-  figures: { fontVariant: ['tabular-nums'], flexShrink: 0, maxWidth: '100%' },
+  figures: { fontVariant: ['tabular-nums'], flexShrink: 0 },
 });
 
 export function money(amountMinor: number, currency: string): string {

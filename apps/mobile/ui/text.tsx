@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
   small: { fontSize: 13, lineHeight: 18 },
   smallStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   centred: { textAlign: 'center' },
-  shrinks: { flexShrink: 1 },
+  shrinks: { flexShrink: 1, maxWidth: '100%' },
 });
 
 export interface Props extends TextProps {

@@ -5,3 +5,4 @@ export * from './selectors';
 export type { Farewell, Notice, State } from './state';
 export { describeNotice } from './sync/describe-notice';
 export * from './tasks/sections';
+export { usualRewards } from './tasks/usual-rewards';

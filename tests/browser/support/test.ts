@@ -77,7 +77,13 @@ export const test = base.extend<Fixtures>({
 
     await use(async ({ as, path = '/', plain, browser = usualBrowser, ...options } = {}) => {
       const baseURL = plain ? `http://${PLAIN_HOST}:${server.port}` : server.url;
-      const context = await browser.newContext({ ...PHONE, baseURL, ...options });
+      // A worker that installs just as a test cuts the network logs an error, so tests opt in to it.
+      const context = await browser.newContext({
+        ...PHONE,
+        baseURL,
+        serviceWorkers: 'block',
+        ...options,
+      });
       const expected: RegExp[] = [];
       contexts.push(context);
       expectedErrors.set(context, expected);

@@ -67,9 +67,9 @@ export function PayDayScreen(): ReactNode {
         {payees.map(({ member, lines, waiting }) => (
           <Column key={member.id} testID="payee">
             <Card>
-              <Row>
+              <Row wrap>
                 <Avatar member={member} size={44} />
-                <Column fill>
+                <Column fill style={{ minWidth: '35%' }}>
                   <Text role="heading" aria-level={2} kind="strong">
                     {payeeName(member)}
                   </Text>

@@ -2,6 +2,7 @@ import { selectRows, toApprove, type Segment } from '@family-chores/client';
 import type { Id } from '@family-chores/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { EarningsCard } from '@/features/money/earnings-card';
 import { useStored } from '@/features/shell/client';
 import { useHome } from '@/features/shell/home';
@@ -27,6 +28,9 @@ const openOnItsOwn = (taskId: Id): void => router.navigate(`/tasks/${taskId}`);
 export function TasksScreen(): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
+  // With large text or a phone on its side, the list needs the room. The Money tab has the total too.
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoom = height / fontScale > 500;
   const { me, isParent, today } = useHome();
   const waiting = useStored(
     (state) => toApprove(Object.values(selectRows(state).tasks), me.id).length,
@@ -48,7 +52,7 @@ export function TasksScreen(): ReactNode {
       <Column fill style={styles.list}>
         <TabHeader eyebrow={formatLongDate(today)} title={isParent ? 'Tasks' : `Hi, ${me.name}`} />
         <Column gap={12} style={styles.controls}>
-          {!isParent && <EarningsCard />}
+          {!isParent && hasRoom && <EarningsCard />}
           <Segmented options={segments} value={segment} onChange={setChosen} />
         </Column>
         <TaskList segment={segment} onOpen={isWide ? setOpenId : openOnItsOwn} />

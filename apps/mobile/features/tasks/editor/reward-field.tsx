@@ -1,5 +1,7 @@
-import { amountText, decimalsOf, type Words } from '@family-chores/core';
+import { selectRows, usualRewards } from '@family-chores/client';
+import { amountText, type Words } from '@family-chores/core';
 import { useState, type ReactNode } from 'react';
+import { useClient } from '@/features/shell/client';
 import { locale } from '@/platform/locale';
 import { Chips } from '@/ui/choices';
 import { Field, Input } from '@/ui/field';
@@ -15,7 +17,10 @@ interface Props {
 }
 
 export function RewardField({ currency, value, onChange, problem }: Props): ReactNode {
-  const usual = [50, 100, 200].map((amount) => (decimalsOf(currency) === 3 ? amount * 10 : amount));
+  const { store } = useClient();
+  const [usual] = useState(() =>
+    usualRewards(Object.values(selectRows(store.getState()).tasks), currency),
+  );
   const options = [
     { value: '', label: 'None' },
     ...usual.map((amountMinor) => ({
