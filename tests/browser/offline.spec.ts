@@ -99,7 +99,7 @@ test('an offline Done on a reassigned task credits nobody, and both sides are to
   });
   await goOnline(leo);
   await expect(text(leo, 'This task now belongs to someone else')).toBeVisible();
-  await expect(text(sam, 'Leo marked it done after it was deleted or given away')).toBeVisible();
+  await expect(text(sam, 'Leo marked it done when it was no longer theirs')).toBeVisible();
   expect((await taskTitled(family.sam, 'Feed cat')).state).toBe('assigned');
 });
 

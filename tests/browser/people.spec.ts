@@ -177,3 +177,14 @@ test('people leave, delete their account, and sign out another device', async ({
   await button(sam, /^Sign out .+/).click();
   await expect(text(lost, 'This device was signed out')).toBeVisible();
 });
+
+test('the only parent cannot sign out if they have no email to come back with', async ({
+  family,
+  device,
+}) => {
+  await family.sam.send('member.leave', {});
+  const alex = await device({ as: family.alex, path: '/settings' });
+  await button(alex, 'Sign out').click();
+  await expect(text(alex, "You're the only parent")).toBeVisible();
+  expect((await family.alex.sync()).status).toBe(200);
+});

@@ -113,10 +113,13 @@ test('trying Mark paid again after a lost reply makes one payout', async ({ fami
     await button(sam, 'Confirm payment').click();
     await expect(text(sam, "The server's answer didn't arrive")).toBeVisible();
   }
-  await reconnect();
+  await expect(field(sam, 'Amount handed over')).not.toBeEditable();
+  await button(sam, 'Close').click();
+  await expect(text(sam, 'A payment of $3.50 is waiting for the server')).toBeVisible();
+  await expect(button(sam, 'Mark paid: Leo')).toBeHidden();
 
-  await button(sam, 'OK').click({ timeout: 30_000 });
-  await expect(payee(sam, 'Leo')).toContainText(/Leo\$0\.00/);
+  await reconnect();
+  await expect(payee(sam, 'Leo')).toContainText(/Leo\$0\.00/, { timeout: 30_000 });
   expect(Object.values((await family.sam.rows()).payouts)).toMatchObject([{ amountMinor: 350 }]);
 });
 
@@ -202,7 +205,7 @@ test('a total that changed under the parent pays nothing, and a short payment ca
   const task = await approved(family.sam, 'Dishwasher', family.leo, 150);
   const sam = await device({ as: family.sam, path: '/money' });
   await button(sam, 'Mark paid: Leo').click();
-  await family.alex.send('task.reopen', { taskId: task.id, attempt: 1 });
+  await family.alex.send('task.reopen', { taskId: task.id, attempt: 1, owedMinor: 150 });
   await button(sam, 'Confirm payment').click();
   await expect(text(sam, 'The total is now $2.00')).toBeVisible();
   expect((await family.sam.rows()).payouts).toEqual({});

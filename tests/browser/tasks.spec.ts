@@ -173,3 +173,12 @@ test('History pages, searches, filters, and opens tasks that devices no longer h
   await openTask(sam, 'Oldest');
   await expect(text(sam, 'Maya marked it done')).toBeVisible();
 });
+
+test('reopening earned work asks first', async ({ family, device }) => {
+  const { id } = await approved(family.sam, 'Feed cat', family.leo, 200);
+  const sam = await device({ as: family.sam, path: `/tasks/${id}` });
+  await button(sam, 'Reopen').click();
+  await expect(sam.getByRole('dialog')).toContainText('Leo has earned $2.00');
+  await button(sam, 'Reopen task').click();
+  await expect(text(sam, 'Sam reopened it')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import {
   currentMember,
   currentMembers,
   householdOf,
+  type Args,
   type Household,
   type Id,
   type Member,
@@ -60,3 +61,13 @@ export const selectNotifications: Selector<Notification[]> = createSelector(
   [(state: State) => selectRows(state).notifications],
   (notifications) => Object.values(notifications).sort((a, b) => b.createdAt - a.createdAt),
 );
+
+/** A Mark paid that the server has not answered. It will go through, so nobody should pay again. */
+export function selectUnansweredPayment(
+  state: State,
+  childId: Id,
+): Args<'payout.markPaid'> | undefined {
+  return state.queue
+    .flatMap(({ command }) => (command.type === 'payout.markPaid' ? [command.args] : []))
+    .find((payment) => payment.childId === childId);
+}

@@ -1,16 +1,25 @@
-import { selectWaitingCount } from '@family-chores/client';
+import { selectRows, selectWaitingCount } from '@family-chores/client';
+import { isOnlyParent } from '@family-chores/core';
 import { useClient } from '@/features/shell/client';
+import { useWords } from '@/features/shell/use-attempt';
 import { useConfirm } from '@/ui/confirm';
+import { useToast } from '@/ui/toast';
 
 /** Signs out, asking first if that would lose changes or the only way in. */
 export function useSignOut(): () => void {
   const client = useClient();
   const confirm = useConfirm();
+  const toast = useToast();
+  const words = useWords();
 
   async function signOut(): Promise<void> {
     const state = client.store.getState();
     const waiting = selectWaitingCount(state);
     const { email, memberId } = state.login?.account ?? {};
+    // With no email there is no way back in, and nobody else could run the household.
+    if (memberId && !email && isOnlyParent(selectRows(state), memberId)) {
+      return toast(words({ code: 'last_parent' }));
+    }
     const warnings = [
       waiting > 0 &&
         `${waiting === 1 ? '1 change has' : `${waiting} changes have`} not been sent yet, and will be lost.`,

@@ -1,4 +1,4 @@
-import { selectRows } from '@family-chores/client';
+import { selectRows, selectUnansweredPayment } from '@family-chores/client';
 import {
   FORMER_MEMBER,
   isWaitingForApproval,
@@ -17,7 +17,8 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
-import { Money } from '@/ui/money';
+import { Money, money } from '@/ui/money';
+import { Note } from '@/ui/note';
 import { ScrollingBody } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { UnpaidLines } from './lines';
@@ -27,6 +28,16 @@ import { RecentPayouts } from './recent-payouts';
 /** A parent has to know whom they owe, even if that child has left. */
 function payeeName({ name, removedAt }: Member): string {
   return removedAt === null ? name : `${FORMER_MEMBER}${name && ` (${name})`}`;
+}
+
+function MarkPaid({ member, onPress }: { member: Member; onPress: () => void }): ReactNode {
+  const unanswered = useStored((state) => selectUnansweredPayment(state, member.id));
+  if (!unanswered)
+    return (
+      <Button label="Mark paid" spokenLabel={`Mark paid: ${payeeName(member)}`} onPress={onPress} />
+    );
+  const message = `A payment of ${money(unanswered.amountMinor, unanswered.currency)} is waiting for the server`;
+  return <Note tone="waiting" words={{ message, advice: 'There is no need to pay again.' }} />;
 }
 
 export function PayDayScreen(): ReactNode {
@@ -84,13 +95,7 @@ export function PayDayScreen(): ReactNode {
                 />
               </Row>
               <UnpaidLines lines={lines} />
-              {lines.length > 0 && (
-                <Button
-                  label="Mark paid"
-                  spokenLabel={`Mark paid: ${payeeName(member)}`}
-                  onPress={() => setPaying(member)}
-                />
-              )}
+              {lines.length > 0 && <MarkPaid member={member} onPress={() => setPaying(member)} />}
             </Card>
           </Column>
         ))}

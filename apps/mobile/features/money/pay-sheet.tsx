@@ -1,4 +1,4 @@
-import { selectRows } from '@family-chores/client';
+import { selectRows, selectUnansweredPayment } from '@family-chores/client';
 import {
   amountText,
   markPaidIntent,
@@ -51,6 +51,7 @@ export function PaySheet({ childId, name, onClose }: Props): ReactNode {
     ),
   );
 
+  const isUnanswered = useStored((state) => selectUnansweredPayment(state, childId) !== undefined);
   const total = totalMinor(lines);
   const text = typed ?? amountText(Math.max(total, 0), currency, locale);
   const amount = parseAmount(text, currency, locale);
@@ -92,6 +93,7 @@ export function PaySheet({ childId, name, onClose }: Props): ReactNode {
         hint={describeDifference(amount.ok ? total - amount.value : 0, currency)}
         inputMode="decimal"
         selectTextOnFocus
+        readOnly={isUnanswered}
         value={text}
         onChangeText={setTyped}
         problem={problem}

@@ -1,8 +1,9 @@
 import { selectNotifications, selectRows } from '@family-chores/client';
 import {
   describeNotification,
-  isWaitingForApproval,
+  wouldAccept,
   type Id,
+  type Intent,
   type Notification,
 } from '@family-chores/core';
 import { FlashList } from '@shopify/flash-list';
@@ -32,25 +33,25 @@ function NotificationRow({
   const home = useHome();
   const send = useSend();
   const { kind, taskId, task: seen, actorId, createdAt } = notification;
-  const task = useStored((state) => selectRows(state).tasks[taskId ?? '']);
   const actor = home.members[actorId ?? ''];
   const { title, body } = describeNotification(notification, readerOf(home));
 
   // The approval names what this notification said, so it cannot approve anything newer.
-  const asSeen = task &&
-    seen && {
-      taskId: task.id,
-      attempt: seen.attempt,
-      rewardMinor: seen.rewardMinor,
-      currency: seen.currency,
-    };
-  const mayApprove =
-    kind === 'task_done' &&
-    home.isParent &&
-    asSeen &&
-    isWaitingForApproval(task) &&
-    task.attempt === seen.attempt &&
-    task.assigneeId !== home.me.id;
+  const approval: Intent | null =
+    kind === 'task_done' && taskId !== null && seen
+      ? {
+          type: 'task.approve',
+          args: {
+            taskId,
+            attempt: seen.attempt,
+            rewardMinor: seen.rewardMinor,
+            currency: seen.currency,
+          },
+        }
+      : null;
+  const mayApprove = useStored(
+    (state) => approval !== null && wouldAccept(selectRows(state), approval, home.me.id, home.now),
+  );
   return (
     <PictureRow
       picture={
@@ -63,12 +64,13 @@ function NotificationRow({
       title={title}
       onPress={() => router.navigate(taskId === null ? '/settings' : `/tasks/${taskId}`)}
       buttons={
+        approval &&
         mayApprove && (
           <Button
             compact
             label="Approve"
             spokenLabel={`Approve ${title}`}
-            onPress={() => void send({ type: 'task.approve', args: asSeen })}
+            onPress={() => void send(approval)}
           />
         )
       }

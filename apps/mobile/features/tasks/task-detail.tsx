@@ -86,11 +86,7 @@ export function TaskDetail({ taskId, exit }: { taskId: Id; exit: 'back' | 'none'
         <>
           <Facts task={task} />
           <TaskButtons task={task} />
-          <Timeline
-            task={task}
-            events={events}
-            isCut={refusal !== null && events.length < task.steps}
-          />
+          <Timeline events={events} isCut={refusal !== null && events.length < task.steps} />
         </>
       ) : (
         <MissingTask refusal={refusal} />

@@ -1,4 +1,4 @@
-import { describeEvent, type Task, type TaskEvent } from '@family-chores/core';
+import { describeEvent, type TaskEvent } from '@family-chores/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useHome } from '@/features/shell/home';
@@ -26,15 +26,7 @@ const useStyles = themedStyles((theme) => ({
   spaced: { paddingBottom: 14 },
 }));
 
-export function Timeline({
-  task,
-  events,
-  isCut,
-}: {
-  task: Task;
-  events: TaskEvent[];
-  isCut: boolean;
-}): ReactNode {
+export function Timeline({ events, isCut }: { events: TaskEvent[]; isCut: boolean }): ReactNode {
   const styles = useStyles();
   const { tones } = useTheme();
   const home = useHome();
@@ -60,7 +52,7 @@ export function Timeline({
                 {!isLast && <View style={styles.line} />}
               </View>
               <Column fill style={!isLast && styles.spaced}>
-                <Text>{describeEvent(event, task, readerOf(home))}</Text>
+                <Text>{describeEvent(event, readerOf(home))}</Text>
                 {event.reason !== null && <Text kind="label">{`“${event.reason}”`}</Text>}
                 <Text kind="small" quiet>
                   {formatMoment(event.tappedAt, home.now)}

@@ -43,21 +43,34 @@ export function useDoer(): Doer {
     [send, toast],
   );
 
-  function askBeforeDeleting(task: Task): Promise<boolean> {
+  /** Deleting always asks first, and reopening does if it takes earnings back. */
+  async function isSure(task: Task, action: TaskAction): Promise<boolean> {
     const owed = owedMinor(task);
-    const detail =
-      owed > 0
-        ? `${nameOf(home, task.assigneeId)} has earned ${money(owed, task.currency)} for it, and will no longer be paid that.`
-        : 'It stays in History, marked as deleted.';
-    return confirm({ title: `Delete “${task.title}”?`, detail, yes: 'Delete task' });
+    const earned = `${nameOf(home, task.assigneeId)} has earned ${money(owed, task.currency)} for it`;
+    if (action === 'delete') {
+      const detail =
+        owed > 0
+          ? `${earned}, and will no longer be paid that.`
+          : 'It stays in History, marked as deleted.';
+      return confirm({ title: `Delete “${task.title}”?`, detail, yes: 'Delete task' });
+    }
+    if (action !== 'reopen' || owed === 0) return true;
+    return confirm({
+      title: `Reopen “${task.title}”?`,
+      detail: `${earned}, and will have to earn it again.`,
+      yes: 'Reopen task',
+    });
   }
 
   return {
     async act(task, action, intent) {
-      if (action === 'delete' && !(await askBeforeDeleting(task))) return false;
-      if (!(await send(intent))) return false;
+      if (!(await isSure(task, action)) || !(await send(intent))) return false;
       const args = { taskId: task.id };
-      if (action === 'finish') say(`Done: “${task.title}”`, { type: 'task.undoDone', args });
+      if (action === 'finish')
+        say(`Done: “${task.title}”`, {
+          type: 'task.undoDone',
+          args: { ...args, doerId: task.assigneeId ?? home.me.id },
+        });
       if (action === 'approve') say(`Approved “${task.title}”`, undoing(task, 'approved'));
       if (action === 'delete') say(`Deleted “${task.title}”`, { type: 'task.restore', args });
       if (action === 'remind') say(`Reminder sent to ${nameOf(home, task.assigneeId)}`);

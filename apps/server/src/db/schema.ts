@@ -35,6 +35,7 @@ export interface Schema extends HouseholdTables {
     expiresAt: Instant;
     usedBy: Id | null;
     secretHash: string | null;
+    sessionId: Id | null;
   };
   throttles: { key: string; count: number; expiresAt: Instant };
   outbox: { key: string; kind: string; payload: Json<unknown>; runAt: Instant; attempts: number };

@@ -50,7 +50,7 @@ test("a resend with the winner's secret gets the same member, and a bad name use
     field: 'name',
   });
   const [first, second] = [await join(at, code, secret), await join(at, code, secret)];
-  expect(second.account.memberId).toBe(first.account.memberId);
+  expect(second.account).toEqual(first.account);
   expect(Object.keys((await sam.rows()).members)).toHaveLength(5);
 });
 

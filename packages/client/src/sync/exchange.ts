@@ -84,13 +84,17 @@ export async function exchange(local: Local, api: Api): Promise<Progress> {
   const reply = answer.value;
   const clockOffsetMs = reply.now - local.device.now();
   const hasClockMoved = Math.abs(clockOffsetMs - local.store.getState().clockOffsetMs) > MINUTE_MS;
-  const isIdle = reply.cursor === cursor && commands.length === 0 && !hasClockMoved;
-  if (isIdle && agedOut(confirmed, reply.now).length === 0) return ok('caught_up');
+  const isHeldBack = reply.results.length < commands.length;
+  const isNews = reply.cursor !== cursor || reply.results.length > 0 || hasClockMoved;
+  // A write wakes the other tabs, which would then sync in turn, for ever.
+  if (!isNews && agedOut(confirmed, reply.now).length === 0) {
+    return isHeldBack ? fail('server_busy') : ok('caught_up');
+  }
 
   const isSaved = await local.save((state) => ({
     ...takeReply(state, reply, clockOffsetMs),
     expect: { [LOGIN]: login, [memberKeys(login).cursor]: cursor },
   }));
-  if (reply.results.length < commands.length) return fail('server_busy');
+  if (isHeldBack) return fail('server_busy');
   return ok(isSaved && local.store.getState().queue.length === 0 ? 'caught_up' : 'more_to_do');
 }

@@ -25,7 +25,7 @@ export function describeNotification(
     task_rejected: `${who} rejected it${task.rejectReason ? `: ${task.rejectReason}` : ''}`,
     task_reminder: `${who} sent you a reminder`,
     reward_changed: `${who} changed the reward to ${reward}`,
-    claim_refused: `${who} marked it done after it was deleted or given away`,
+    claim_refused: `${who} marked it done when it was no longer theirs`,
   };
   return { title: task.title, body: bodies[kind] ?? '' };
 }

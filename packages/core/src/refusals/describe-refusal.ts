@@ -25,6 +25,7 @@ const PLAIN: Record<PlainCode, [message: string, advice?: string]> = {
   task_paid: ['This task is already paid', 'Paid tasks stay as they are.'],
   task_deleted: ['This task was deleted'],
   task_reassigned: ['This task now belongs to someone else'],
+  done_by_another: ['A parent already did this one'],
   task_changed: ['This task changed in the meantime', 'Have another look, then try again.'],
   assignee_fixed: ['This task has been done', 'Reopen it to give it to someone else.'],
   assignee_gone: ['That person is no longer in the household', 'Choose someone else.'],

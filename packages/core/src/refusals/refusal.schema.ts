@@ -10,6 +10,7 @@ const plainCodes = z.enum([
   'task_deleted',
   'task_reassigned',
   'task_changed',
+  'done_by_another',
   'assignee_fixed',
   'assignee_gone',
   'assignee_missing',

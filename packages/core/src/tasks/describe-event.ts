@@ -1,15 +1,15 @@
 import { formatMoney } from '../money/format-money';
 import type { Reader } from '../refusals/describe-refusal';
-import type { Task, TaskEvent } from './task.schema';
+import type { TaskEvent } from './task.schema';
 
 /** One line of a task's timeline. A rejection's reason is the event's own `reason`. */
-export function describeEvent(event: TaskEvent, task: Task, reader: Reader): string {
+export function describeEvent(event: TaskEvent, reader: Reader): string {
   const { actorId, subjectId } = event;
   const actor = reader.nameOf(actorId);
   const subject = subjectId === null ? 'anyone' : reader.nameOf(subjectId);
   const forSubject = subjectId === actorId ? '' : ` for ${subject}`;
   const money = (amountMinor: number | null): string =>
-    formatMoney(amountMinor ?? 0, task.currency, reader.locale);
+    formatMoney(amountMinor ?? 0, event.currency, reader.locale);
 
   const lines: Record<TaskEvent['kind'], string> = {
     created: subjectId === actorId ? `${actor} took it on` : `${actor} assigned it to ${subject}`,
@@ -25,7 +25,7 @@ export function describeEvent(event: TaskEvent, task: Task, reader: Reader): str
     retried: `${actor} chose Retry${forSubject}`,
     reopened: `${actor} reopened it`,
     reminded: `${actor} reminded ${subject}`,
-    claim_refused: `${actor} marked it done${forSubject} after it was deleted or given away`,
+    claim_refused: `${actor} marked it done${forSubject} when it was no longer theirs`,
     deleted: `${actor} deleted it`,
     restored: `${actor} brought it back`,
     paid: `${actor} marked it paid`,

@@ -32,7 +32,7 @@ function approvesItself(rows: Rows, task: Task, doerId: Id, { household }: Conte
 }
 
 export const finish = taskCommand<'task.finish'>('members', (task, { doerId }, context, rows) => {
-  const wrongDoer = checkDoer(rows, context.actor, doerId);
+  const wrongDoer = checkDoer(rows, context.actor, task, doerId);
   if (wrongDoer) return refuse(wrongDoer);
 
   const tooLate = checkClaim(task, doerId);
@@ -74,15 +74,19 @@ export const doMyself = taskCommand<'task.doMyself'>('parents', (task, _args, co
   return accept(record(context, done, { kind: 'done', subjectId: actor.id }));
 });
 
-export const undoDone = taskCommand<'task.undoDone'>('members', (task, _args, context, rows) => {
-  const { actor, now } = context;
-  if (!mayActFor(actor, task.doneBy ?? task.assigneeId)) return refuse('forbidden');
-  const refusal = checkChangeable(task) ?? checkCurrency(task, context);
-  if (refusal) return refuse(refusal);
-  if (isOpen(task)) return accept();
-  if (task.state !== 'done' && !isFreshlyAutoApproved(task, now)) {
-    return refuse(isAutoApproved(task) ? 'too_late_to_undo' : movedOn(task));
-  }
+export const undoDone = taskCommand<'task.undoDone'>(
+  'members',
+  (task, { doerId }, context, rows) => {
+    const { actor, now } = context;
+    if (!mayActFor(actor, doerId)) return refuse('forbidden');
+    const refusal = checkChangeable(task) ?? checkCurrency(task, context);
+    if (refusal) return refuse(refusal);
+    if (isOpen(task)) return accept();
+    if (task.doneBy !== doerId) return refuse('task_changed');
+    if (task.state !== 'done' && !isFreshlyAutoApproved(task, now)) {
+      return refuse(isAutoApproved(task) ? 'too_late_to_undo' : movedOn(task));
+    }
 
-  return accept(record(context, openAgain(rows, task, context), { kind: 'done_undone' }));
-});
+    return accept(record(context, openAgain(rows, task, context), { kind: 'done_undone' }));
+  },
+);

@@ -20,6 +20,7 @@ export function record(
     reason: null,
     fromMinor: null,
     toMinor: null,
+    currency: task.currency,
     tappedAt,
     createdAt: now,
     ...step,

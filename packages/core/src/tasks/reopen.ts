@@ -3,7 +3,7 @@ import { notify } from '../notifications/notify';
 import type { Rows } from '../tables/rows';
 import { withoutAdultReward } from './fields';
 import { record } from './record';
-import { isOpen, NOT_DONE } from './task';
+import { isOpen, NOT_DONE, owedMinor } from './task';
 import { checkChangeable, checkCurrency, mayActFor, movedOn, taskCommand } from './task-command';
 import type { Task } from './task.schema';
 
@@ -27,7 +27,8 @@ export const reopen = taskCommand<'task.reopen'>('parents', (task, seen, context
   const refusal = checkChangeable(task) ?? checkCurrency(task, context);
   if (refusal) return refuse(refusal);
   if (isOpen(task)) return accept();
-  if (seen.attempt !== task.attempt) return refuse('task_changed');
+  if (seen.attempt !== task.attempt || seen.owedMinor !== owedMinor(task))
+    return refuse('task_changed');
 
   const open = { ...openAgain(rows, task, context), needsParent: true };
   return accept({

@@ -73,6 +73,7 @@ export const taskEvent = z
     reason: z.string().nullable(),
     fromMinor: minorUnits.nullable(),
     toMinor: minorUnits.nullable(),
+    currency: currencyCode,
     tappedAt: instant.describe('When the device says it happened; only ever shown'),
     createdAt: instant,
   })
@@ -91,22 +92,24 @@ const byDoer = aboutTask.extend({ doerId: id.describe('Whose task the device too
 const seenAttempt = aboutTask.extend({ attempt: z.int() });
 const seenWork = seenAttempt.extend({ rewardMinor: minorUnits, currency: currencyCode });
 
+const owedMinor = minorUnits.describe('What the parent saw owed for it');
+
 export type SeenWork = z.infer<typeof seenWork>;
 
 export const taskArgs = {
   'task.create': taskFields.extend({ currency: currencyCode }),
   'task.edit': aboutTask.extend({ changes: taskFields.partial(), currency: currencyCode }),
   'task.changeReward': seenWork.extend({ toMinor: minorUnits }),
-  'task.delete': aboutTask.extend({ owedMinor: minorUnits.describe('What the parent saw owed') }),
+  'task.delete': aboutTask.extend({ owedMinor }),
   'task.restore': aboutTask,
   'task.start': byDoer,
   'task.finish': byDoer,
   'task.doMyself': aboutTask,
-  'task.undoDone': aboutTask,
+  'task.undoDone': byDoer,
   'task.approve': seenWork,
   'task.reject': seenWork.extend({ reason: z.string() }),
   'task.undoDecision': seenAttempt.extend({ decision: z.enum(['approved', 'rejected']) }),
   'task.retry': aboutTask,
-  'task.reopen': seenAttempt,
+  'task.reopen': seenAttempt.extend({ owedMinor }),
   'task.remind': aboutTask,
 };

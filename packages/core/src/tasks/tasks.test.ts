@@ -4,6 +4,7 @@ import { house } from '../commands/house.fixture';
 import { markPaidIntent } from '../money/mark-paid';
 import { unpaidLines } from '../money/unpaid';
 import { taskActions } from './actions';
+import { describeEvent } from './describe-event';
 import { dueGroup } from './due';
 import { suggestEmoji } from './suggest-emoji';
 
@@ -30,8 +31,9 @@ describe('doing', () => {
     const task = assign(leo, 100);
     send(sam, 'task.doMyself', { taskId: task.taskId });
     expect([task.row().settledAt !== null, owed(leo), owed(sam)]).toEqual([true, 0, 0]);
-    expect(task.finish()).toBe('task_moved_on');
-    expect(send(leo, 'task.undoDone', { taskId: task.taskId })).toBe('forbidden');
+    expect(task.finish()).toBe('done_by_another');
+    expect(task.timeline().at(-1).kind).toBe('claim_refused');
+    expect(send(leo, 'task.undoDone', { taskId: task.taskId, doerId: sam })).toBe('forbidden');
   });
 
   test('a task for anyone goes to the first to claim it, and pays no adult', () => {
@@ -41,8 +43,8 @@ describe('doing', () => {
       null,
       'task_reassigned',
     ]);
-    forAdult.finish(sam, sam);
-    expect([forChild.row().rewardMinor, forAdult.row().rewardMinor]).toEqual([500, 0]);
+    expect(forAdult.finish(sam, sam)).toBe('adult_reward');
+    expect([forChild.row().rewardMinor, forAdult.row().rewardMinor]).toEqual([500, 500]);
   });
 
   test('a missed task can still be done, and then always waits for a parent; a skipped one cannot', () => {
@@ -80,7 +82,7 @@ describe('deciding', () => {
     const task = assign(leo, 200);
     task.finish();
     const firstAttempt = task.seen();
-    send(leo, 'task.undoDone', { taskId: task.taskId });
+    send(leo, 'task.undoDone', { taskId: task.taskId, doerId: leo });
     task.finish();
     expect(send(sam, 'task.approve', firstAttempt)).toBe('task_changed');
     const oldReward = task.seen();
@@ -94,7 +96,7 @@ describe('deciding', () => {
     for (const task of [waiting, rejected, reopened]) task.finish();
     rejected.reject();
     send(leo, 'task.retry', { taskId: rejected.taskId });
-    send(sam, 'task.reopen', reopened.seen());
+    send(sam, 'task.reopen', { ...reopened.seen(), owedMinor: 0 });
     send(sam, 'household.update', { autoApprove: true });
     for (const task of [rejected, reopened]) task.finish();
     expect([waiting, rejected, reopened].map((task) => task.row().state)).toEqual([
@@ -108,7 +110,7 @@ describe('deciding', () => {
   test('Done can be taken back until a parent decides, or for ten minutes if nobody did', () => {
     const { sam, leo, assign, send, clock } = house();
     const [decided, quick, slow] = [assign(leo), assign(leo), assign(leo)];
-    const undo = ({ taskId }) => send(leo, 'task.undoDone', { taskId });
+    const undo = ({ taskId }) => send(leo, 'task.undoDone', { taskId, doerId: leo });
     decided.finish();
     decided.approve();
     send(sam, 'household.update', { autoApprove: true });
@@ -120,7 +122,40 @@ describe('deciding', () => {
   });
 });
 
+describe('stale taps', () => {
+  test("an Undo meant for one child leaves another's Done standing", () => {
+    const { sam, leo, maya, assign, send, owed } = house();
+    send(sam, 'household.update', { autoApprove: true });
+    const task = assign(leo, 500);
+    task.edit({ assigneeId: maya });
+    task.finish(maya, maya);
+    expect([send(sam, 'task.undoDone', { taskId: task.taskId, doerId: leo }), owed(maya)]).toEqual([
+      'task_changed',
+      500,
+    ]);
+  });
+
+  test('a Reopen from before the approval leaves the earnings standing', () => {
+    const { rows, clock, sam, alex, leo, assign, send, owed } = house();
+    const task = assign(leo, 400);
+    task.finish();
+    const { type, args } = taskActions(task.row(), rows, sam, clock.now).reopen;
+    task.approve(alex);
+    expect([send(sam, type, args), owed(leo)]).toEqual(['task_changed', 400]);
+  });
+});
+
 describe('editing', () => {
+  test('the timeline keeps old rewards in the currency that they were in', () => {
+    const { sam, leo, assign, send } = house();
+    const task = assign(leo, 200);
+    task.edit({ rewardMinor: 300 });
+    send(sam, 'household.changeCurrency', { currency: 'JPY' });
+    expect(describeEvent(task.timeline().at(-1), { locale: 'en-US', nameOf: () => 'Sam' })).toBe(
+      'Sam changed the reward from $2.00 to $3.00',
+    );
+  });
+
   test('from Done on, the assignee and the reward hold, and the rest does not', () => {
     const { sam, leo, maya, assign, send } = house();
     const task = assign(leo, 500);
@@ -131,7 +166,7 @@ describe('editing', () => {
       'reward_needs_confirming',
       null,
     ]);
-    send(sam, 'task.reopen', task.seen());
+    send(sam, 'task.reopen', { ...task.seen(), owedMinor: 0 });
     expect(task.edit({ assigneeId: maya })).toBeNull();
   });
 

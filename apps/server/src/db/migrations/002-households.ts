@@ -59,6 +59,7 @@ create table invites (
   expires_at bigint not null,
   used_by uuid,
   secret_hash text,
+  session_id uuid references sessions,
   foreign key (household_id, created_by) references members,
   foreign key (household_id, used_by) references members deferrable initially deferred
 )`;

@@ -57,6 +57,7 @@ create table task_events (
   reason text,
   from_minor bigint,
   to_minor bigint,
+  currency text not null,
   tapped_at bigint not null,
   created_at bigint not null,
   primary key (household_id, id),
