@@ -14,6 +14,7 @@ export default defineConfig({
     ],
     // Neither UTC nor any test household's zone, so that leaning on the machine's own shows up.
     env: { TZ: 'Pacific/Auckland' },
+    expect: { poll: { timeout: 20_000 } },
     testTimeout: 90_000,
     hookTimeout: 90_000,
   },

@@ -26,7 +26,7 @@ async function twoServers() {
     const waiting = sql`select from pg_stat_activity
       where datname = current_database() and wait_event_type = 'Lock'`;
     await expect
-      .poll(async () => (await waiting.execute(second.db)).rows.length, { timeout: 20_000 })
+      .poll(async () => (await waiting.execute(second.db)).rows.length)
       .toBe(racers.length);
     await lock.commit().execute();
     return results;
@@ -106,6 +106,6 @@ test('the server carries on after losing every connection', async () => {
   const socket = await listen(other, leo);
   await sql`select pg_terminate_backend(pid) from pg_stat_activity
     where datname = current_database() and pid <> pg_backend_pid()`.execute(one.database.db);
-  await expect.poll(socket.isClosed, { timeout: 20_000 }).toBe(true);
+  await expect.poll(socket.isClosed).toBe(true);
   await assign(onOther(sam), 'Feed cat', leo);
 });
