@@ -53,7 +53,6 @@ export function Tick({ label, checked, disabled, onPress }: Props): ReactNode {
     >
       <Pop ref={pop}>
         <View style={[styles.ring, checked && styles.filled]}>
-          {' '}
           {checked && <Icon name="check" colour={theme.onPrimary} />}
         </View>
       </Pop>
