@@ -6,6 +6,7 @@ import { Button, IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { COLUMN, GUTTER } from './theme';
+import { useIsToastShown } from './toast';
 
 const styles = StyleSheet.create({
   header: { ...COLUMN, minHeight: 60, paddingHorizontal: 6 },
@@ -20,6 +21,7 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     paddingBottom: 32,
   },
+  clearOfToast: { paddingBottom: 150 },
   list: { ...COLUMN, flex: 1 },
   footer: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 12 },
 });
@@ -32,7 +34,10 @@ export function goBack(): void {
 
 export function ScrollingBody({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.body, useIsToastShown() && styles.clearOfToast]}
+    >
       {children}
     </ScrollView>
   );
