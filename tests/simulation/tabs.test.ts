@@ -10,7 +10,7 @@ test('two windows wait, and do not keep waking each other, while the server hold
   onTestFinished(server.stop);
   const random = seededRandom('tabs');
   let requests = 0;
-  const network = createNetwork(random, async () => void expect((requests += 1)).toBeLessThan(50));
+  const network = createNetwork(random, async () => expect((requests += 1)).toBeLessThan(50));
   const [client] = createPhone('Sam', 2, { network, random, now: Date.now }).clients;
   const settle = (work) => Promise.all([work, network.drain()]);
   await rest();

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import type { Caller } from '../auth/caller';
 import { insertSession } from '../auth/sessions';
 import { findOrAddUser, lockUserWithoutHousehold } from '../auth/users';
-import { Refused } from '../http/refused';
 import type { Services } from '../services';
 import { transact } from '../sync/transact';
 import { findInvite, type StoredInvite } from './invites';
